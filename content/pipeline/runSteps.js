@@ -1,0 +1,163 @@
+import {once} from 'node:events';
+import {availableParallelism} from 'node:os';
+import path from 'node:path';
+import {Worker} from 'node:worker_threads';
+import pLimit from 'p-limit';
+import {readPin, sha256} from '../sources/pins.js';
+import {createSourceStore} from '../sources/sourceStore.js';
+import {recipeHash} from './fingerprint.js';
+import {
+  clearAbandonedStaging,
+  readIntactStamp,
+  replaceOutputs,
+} from './outputs.js';
+
+// A worker holds a few hundred megabytes, so memory bounds a large machine.
+const MAX_WORKERS = 6;
+const FULL_DISK_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+
+const reasonFor = (error) =>
+  FULL_DISK_CODES.includes(error.code) ? 'the disk is full' : error.message;
+
+function memoize(compute) {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+}
+
+async function runInWorker(workerData) {
+  const worker = new Worker(new URL('./worker.js', import.meta.url), {
+    workerData,
+    execArgv: [],
+  });
+  try {
+    const [failure] = await Promise.race([
+      once(worker, 'message'),
+      once(worker, 'exit').then(() => [{message: 'the builder stopped early'}]),
+    ]);
+    if (failure) {
+      throw Object.assign(new Error(failure.message), failure);
+    }
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** The sources that can be had, and a reason for each that is done without. */
+async function gatherSources(step, locate) {
+  const {sources = [], fallbackSources, optionalSources = []} = step;
+  const locateAll = (ids) =>
+    Promise.all(ids.map(async (id) => [id, await locate(id)]));
+  const gaps = [];
+  const required = await locateAll(sources).catch((error) => {
+    if (!fallbackSources) {
+      throw error;
+    }
+    gaps.push(`built from a fallback, because ${error.message}`);
+    return locateAll(fallbackSources);
+  });
+  const optional = await Promise.all(
+    optionalSources.map((id) =>
+      locateAll([id]).catch((error) => {
+        gaps.push(`built in part, because ${error.message}`);
+        return [];
+      }),
+    ),
+  );
+  return {located: Object.fromEntries([...required, ...optional.flat()]), gaps};
+}
+
+/** Runs steps, which must include all they depend on; see content/build.js. */
+export async function runSteps(
+  steps,
+  {contentDir, onProgress = () => {}, loadPin = readPin, ...sourceSettings},
+) {
+  const stepsById = new Map(steps.map((step) => [step.id, step]));
+  const inFreeWorker = pLimit(Math.min(availableParallelism(), MAX_WORKERS));
+  const locateFiles = createSourceStore({
+    cacheDir: path.join(contentDir, 'sources'),
+    ...sourceSettings,
+  });
+  const pinFor = memoize(loadPin);
+  const locate = memoize(async (id) => {
+    const pin = pinFor(id);
+    const locations = await locateFiles(pin).catch((error) => {
+      throw new Error(`source ${id} can't be had: ${reasonFor(error)}`);
+    });
+    return {pin, locations};
+  });
+  const missing = [];
+  let done = 0;
+  const report = (step, status, reason) =>
+    onProgress({step: step.id, status, reason, done, total: steps.length});
+
+  async function builtDependencies({needs = [], optionalNeeds = []}) {
+    const built = {};
+    for (const id of [...needs, ...optionalNeeds]) {
+      const stamp = stepsById.has(id) && (await stampAfter(id));
+      if (stamp) {
+        built[id] = stamp.outputHash;
+      } else if (needs.includes(id)) {
+        throw new Error(`it needs ${id}, which is missing`);
+      }
+    }
+    return built;
+  }
+
+  async function bringUpToDate(step) {
+    const built = await builtDependencies(step);
+    const recipe = recipeHash(step);
+    const fingerprintWith = (ids) =>
+      sha256(JSON.stringify([recipe, built, ids.map(pinFor)]));
+    const isCurrent = async (fingerprint) =>
+      (await readIntactStamp(contentDir, step.id))?.fingerprint === fingerprint;
+
+    const wanted = [...(step.sources ?? []), ...(step.optionalSources ?? [])];
+    if (await isCurrent(fingerprintWith(wanted))) {
+      return {status: 'current', gaps: []};
+    }
+    const {located, gaps} = await gatherSources(step, locate);
+    const fingerprint = fingerprintWith(Object.keys(located));
+    return inFreeWorker(async () => {
+      // Asked this late, another build's work is not done twice.
+      if (await isCurrent(fingerprint)) {
+        return {status: 'current', gaps};
+      }
+      report(step, 'building');
+      await replaceOutputs({contentDir, step, fingerprint}, (outDir) =>
+        runInWorker({
+          builder: String(step.builder),
+          options: step.options,
+          built: Object.keys(built),
+          located,
+          contentDir,
+          outDir,
+        }),
+      );
+      return {status: 'built', gaps};
+    });
+  }
+
+  const stampAfter = memoize(async (id) => {
+    const step = stepsById.get(id);
+    const {status, gaps} = await bringUpToDate(step).catch((error) => ({
+      status: 'missing',
+      gaps: [reasonFor(error)],
+    }));
+    const reason = gaps.join('; ') || undefined;
+    if (reason) {
+      missing.push({step: id, reason, usable: status !== 'missing'});
+    }
+    done += 1;
+    report(step, status, reason);
+    return readIntactStamp(contentDir, id);
+  });
+
+  await clearAbandonedStaging(contentDir);
+  await Promise.all(steps.map(({id}) => stampAfter(id)));
+  return {missing};
+}
