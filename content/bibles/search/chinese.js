@@ -1,0 +1,80 @@
+import {Converter} from 'opencc-js/t2cn';
+
+const FIRST_HAN = 0x3400;
+const LAST_HAN = 0x9fff;
+
+/**
+ * Characters of 1919 that are written otherwise today, in both scripts:
+ * the printed characters, today's, and the words that it holds for, if not all.
+ */
+const OLD_USAGE = [
+  ['甚', '什', /^.甚[么麼麽]/],
+  ['那', '哪', /^.那[里裡裏一个個些能知儿兒]/],
+  ['哪', '呐', /^.哪$/],
+  ['阿', '啊', /^.阿$/],
+  ['罢罷', '吧', /^.[罢罷]$/],
+  ['么麼麽', '吗', /^[^甚什怎这這那多][么麼麽]$/],
+  ['作', '做'],
+  ['牠', '它'],
+  ['他', '祂'],
+  ['你', '祢'],
+  ['彀', '够'],
+  ['藉', '借'],
+  ['著', '着'],
+  ['豫', '预', /^[^犹猶]豫/],
+  ['分', '份', /^[身一有无無本的]分/],
+  ['像', '象', /^[形影景]像/],
+  ['象', '像', /^[形好偶]象/],
+  ['傍', '旁'],
+  ['繙', '翻'],
+  ['蹧', '糟'],
+  ['衞', '卫'],
+  ['鍊炼煉', '链', /^[锁鎖铁鐵金铜銅]|^..子/],
+];
+
+const USAGE_BY_CHARACTER = new Map(
+  OLD_USAGE.flatMap(([printed, modern, context]) =>
+    [...printed].map((character) => [character, {modern, context}]),
+  ),
+);
+
+/** For each token of a run of characters, today's character if it differs. */
+export const modernCharacters = (word) =>
+  word.map(({text}, index) => {
+    const usage = USAGE_BY_CHARACTER.get(text);
+    if (!usage?.context) {
+      return usage?.modern;
+    }
+    const before = word[index - 1]?.text ?? ' ';
+    const after = word[index + 1]?.text ?? '';
+    return usage.context.test(before + text + after) ? usage.modern : undefined;
+  });
+
+/**
+ * Gives a function from a character to all that should find it: its Simplified
+ * form, its regional shapes, and Traditional forms that the text doesn't use
+ * for something else. So 发 finds 發 and 髮, but 發 doesn't find 髮.
+ */
+export function characterVariants(countOf) {
+  const [fromTaiwan, fromHongKong, toSimplified] = [
+    {from: 'tw', to: 't'},
+    {from: 'hk', to: 't'},
+    {from: 't', to: 'cn'},
+  ].map((direction) => Converter(direction));
+  const standard = (character) => fromHongKong(fromTaiwan(character));
+  const simplified = (character) => toSimplified(standard(character));
+
+  const families = new Map();
+  for (let code = FIRST_HAN; code <= LAST_HAN; code++) {
+    const character = String.fromCodePoint(code);
+    const head = simplified(character);
+    families.set(head, [...(families.get(head) ?? []), character]);
+  }
+  return (printed) => {
+    const head = simplified(printed);
+    const relatives = (families.get(head) ?? []).filter(
+      (other) => !countOf(other) || standard(other) === standard(printed),
+    );
+    return [printed, head, ...relatives];
+  };
+}

@@ -1,0 +1,60 @@
+import {foldLetters} from './fold.js';
+import {
+  followsApostrophe,
+  groupWords,
+  isCharacter,
+  tokenize,
+} from './tokens.js';
+
+export const MAX_QUERY_LENGTH = 200;
+
+const MIN_PREFIX_LENGTH = 3;
+const QUOTE = /["“”„‟«»「」『』〝〞]/;
+// Invisible characters, and the lone letters of a Korean syllable being typed.
+const IGNORED = /[\p{Cf}\u1100-\u11ff]/gu;
+
+/** Whether a query must be refused. An emoji counts as one character. */
+export const isQueryTooLong = (query) =>
+  query.length > 2 * MAX_QUERY_LENGTH || [...query].length > MAX_QUERY_LENGTH;
+
+/** The ways in which a typed word may be printed, each a row of terms. */
+function readingsOf(tokens, isQuoted) {
+  const parts = tokens.map((token) => token.text);
+  const mayBeJoined =
+    parts.length > 1 &&
+    !isCharacter(tokens[0]) &&
+    !tokens.slice(1).some(followsApostrophe);
+  return (mayBeJoined ? [parts, [parts.join('')]] : [parts]).map((reading) =>
+    reading.map((term, index) => ({
+      term,
+      isPrefix:
+        !isQuoted &&
+        index === reading.length - 1 &&
+        term.length >= MIN_PREFIX_LENGTH,
+    })),
+  );
+}
+
+const readWords = (text, isQuoted) =>
+  groupWords(tokenize(text)).map((tokens) => ({
+    key: JSON.stringify([isQuoted, tokens.map((token) => token.text)]),
+    characterCount: tokens.filter(isCharacter).length,
+    readings: readingsOf(tokens, isQuoted),
+  }));
+
+/**
+ * The clauses that a verse must all hold. A clause is a row of words: those of
+ * a quoted phrase, or just one. A quote that is still open counts for nothing.
+ */
+export function parseQuery(query) {
+  const pieces = foldLetters(query.replace(/[‘ʼ′´`]/g, "'"))
+    .replace(IGNORED, '')
+    .split(QUOTE);
+  return pieces
+    .flatMap((piece, index) =>
+      index % 2 === 1 && index < pieces.length - 1
+        ? [readWords(piece, true)]
+        : readWords(piece, false).map((word) => [word]),
+    )
+    .filter((clause) => clause.length > 0);
+}
