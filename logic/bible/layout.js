@@ -6,7 +6,7 @@
  *   [flags, 'text']  text outside any verse, such as a heading
  *   'text'           a footnote
  *
- * A verse's text is its spans in order, with one space where it crosses blocks.
+ * A verse's text is its spans in order, with at most a space between blocks.
  */
 export const BLOCK_TYPES = [
   'paragraph',
@@ -47,7 +47,7 @@ export function decodeLayout(layout, verses) {
     if (span.starts) {
       index += 1;
       offset = 0;
-    } else if (opensBlock) {
+    } else if (opensBlock && verses[index].text[offset] === ' ') {
       offset += 1;
     }
     const {verse, text} = verses[index];
