@@ -1,0 +1,8 @@
+<resources>
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Also the ground of the launch screen. -->
+        <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/accent</item>
+    </style>
+</resources>
