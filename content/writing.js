@@ -1,17 +1,47 @@
 import {createRequire} from 'node:module';
 
-/** Church usage where OpenCC's general dictionary chooses otherwise. */
-const CHURCH_USAGE = [['禰', '祢']];
+/**
+ * Corrections to OpenCC's general dictionary, found by comparing its output
+ * with the Chinese Union Version, which exists in both scripts.
+ */
+const CHURCH_USAGE = [
+  [/禰/g, '祢'],
+  // "In", unless it is a distance, a neighbourhood or part of a name.
+  [
+    /(?<![一二兩三四五六七八九十百千萬半幾\d公英鄰故鄉克居亞馬])里(?!程|達古)/g,
+    '裡',
+  ],
+  [/(?<=[一二兩三四五六七八九十百幾些\d]天)后/g, '後'],
+  [/(?<=違)揹|揹(?=[著起負])/g, '背'],
+  [/(?<=耶和華)髮/g, '發'],
+  [/迴(?=轉)/g, '回'],
+  [/儘(?=[心性意力])/g, '盡'],
+  [/舍(?=[命己了棄])/g, '捨'],
+  [/(?<=不)準(?![確備時])/g, '准'],
+  [/(?<=默)唸/g, '念'],
+  [/矇(?=[蔽頭恩福])/g, '蒙'],
+  [/睏(?=[乏倦苦])/g, '困'],
+  [/齣/g, '出'],
+  [/云(?=[彩柱])/g, '雲'],
+  [/[幹干](?=[旱涸渴枯竭瘦])/g, '乾'],
+  [/(?<=亞)幹/g, '干'],
+  [/面(?=酵)/g, '麵'],
+  [/鬥(?=底|麵)/g, '斗'],
+  [/(?<=希伯)侖/g, '崙'],
+  [/硃(?=紅)/g, '朱'],
+  [/昇(?=天)/g, '升'],
+];
 
 let convert;
 
 function loadConverter() {
-  const {Converter, CustomConverter} = createRequire(import.meta.url)(
-    'opencc-js/cn2t',
-  );
+  const {Converter} = createRequire(import.meta.url)('opencc-js/cn2t');
   const general = Converter({from: 'cn', to: 'tw'});
-  const church = CustomConverter(CHURCH_USAGE);
-  return (text) => church(general(text));
+  return (text) =>
+    CHURCH_USAGE.reduce(
+      (converted, [pattern, right]) => converted.replace(pattern, right),
+      general(text),
+    );
 }
 
 /** Simplified Chinese in Traditional script, through arrays and objects. */

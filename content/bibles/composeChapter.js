@@ -66,7 +66,7 @@ function gapsBetween(verses) {
 }
 
 /** The stored form that `decodeLayout` reads. */
-function encodeLayout(blocks) {
+function encodeLayout(blocks, verses) {
   let openVerse;
   const encodeRun = (run, index, runs) =>
     piecesOf(run, index < runs.length - 1 ? ' ' : '').map((piece) => {
@@ -78,13 +78,26 @@ function encodeLayout(blocks) {
       openVerse = run.verse;
       return [starts + flags, text.length];
     });
-  return JSON.stringify(
-    blocks.map(({type, indent, runs}) => [
-      BLOCK_TYPES.indexOf(type),
-      indent,
-      ...runs.flatMap(encodeRun),
-    ]),
-  );
+  const wholeTexts = new Map(verses.map(({verse, text}) => [verse, text]));
+  const isPlainLine = ({type, runs: [run]}) =>
+    type === 'line' &&
+    run.marks.length === 0 &&
+    run.text === wholeTexts.get(run.verse);
+
+  const entries = [];
+  for (const block of blocks) {
+    if (isPlainLine(block)) {
+      entries.push(typeof entries.at(-1) === 'number' ? entries.pop() + 1 : 1);
+    } else {
+      const {type, indent, runs} = block;
+      entries.push([
+        BLOCK_TYPES.indexOf(type),
+        indent,
+        ...runs.flatMap(encodeRun),
+      ]);
+    }
+  }
+  return JSON.stringify(entries);
 }
 
 /** A drafted chapter as `{book, chapter, verses, omitted, layout}`. */
@@ -93,5 +106,5 @@ export function composeChapter(drafted, separator = ' ') {
   const blocks = withoutEmpties(drafted.blocks);
   const verses = collectVerses(drafted, blocks, separator);
   const omitted = gapsBetween(verses);
-  return {book, chapter, verses, omitted, layout: encodeLayout(blocks)};
+  return {book, chapter, verses, omitted, layout: encodeLayout(blocks, verses)};
 }

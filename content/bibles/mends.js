@@ -1,11 +1,16 @@
 /** Changes to a drafted chapter's structure; each takes and alters a chapter. */
+import {chapterCount} from '../../logic/bible/books.js';
 import {holdsVerses} from './Draft.js';
 import {sliceRun, tidyRun} from './runs.js';
 
 const PSALMS = 19;
+const ROMANS = 45;
+const HEBREWS = 58;
 
 export const isPsalm119 = ({book, chapter}) =>
   book === PSALMS && chapter === 119;
+
+const unspaced = ({text}) => text.replaceAll(' ', '');
 
 const textOf = (block) => block.runs.map(({text}) => text).join(' ');
 
@@ -68,6 +73,17 @@ export const liftStanzaName = (pattern, placeInStanza = 1) =>
       isPsalm119(chapter) && (verse - placeInStanza) % 8 === 0,
   );
 
+/** The note on where an epistle was written, which follows its last Amen. */
+export const liftSubscription = lift(
+  'closing',
+  /(?<=Amé[nm][.!]) (.+)$/,
+  ({book, chapter, blocks}, verse) =>
+    book >= ROMANS &&
+    book <= HEBREWS &&
+    chapter === chapterCount(book) &&
+    verse === blocks.findLast(({runs}) => runs[0]?.text).runs[0].verse,
+);
+
 /** Joins a Hebrew letter and its name, which come as two lines. */
 export function joinStanzaLines({blocks}) {
   blocks.forEach((block, index) => {
@@ -94,7 +110,7 @@ export const resolvePlaceholders =
       const isOmitted = omitted?.test(run.text);
       const isJoined =
         joined?.test(run.text) ||
-        (repeats && run.text === previous?.text) ||
+        (repeats && previous && unspaced(run) === unspaced(previous)) ||
         (isOmitted && run === runs.at(-1));
       if (isJoined) {
         lastOfJoined.set(previous.verse, run.verse);

@@ -9,6 +9,7 @@ import {
   lift,
   liftPsalmTitle,
   liftStanzaName,
+  liftSubscription,
   resolvePlaceholders,
   retype,
 } from './mends.js';
@@ -49,13 +50,25 @@ const correctBsbMarkers = (usfm) =>
     .replace(/(?<=\\qr )(?:Higgaion )?Selah/g, '\\qs $&\\qs*');
 
 const YLT_TITLE_OPENING =
-  "To the Overseer|A (?:Psalm|[Ss]ong|Prayer|[Ss]ecret [Tt]reasure)|An [Ii]nstruction|By |Praise by|'";
+  "To the Overseer|A (?:Psalm|[Ss]ong|Prayer|[Ss]ecret [Tt]reasure|testimony)|An [Ii]nstruction|By (?!rivers)|Praise by|'";
 const YLT_TITLE = new RegExp(
   `^((?:(?:— )?(?:${YLT_TITLE_OPENING}).*?(?:[.?]'?|saith: —) )+)`,
 );
 
+/**
+ * Some notes stand in round brackets. Where "some manuscripts have" opens words
+ * that run into the next verse, it alone is the note, and they keep the brackets.
+ */
+const markChineseNotes = (usfx) =>
+  usfx
+    .replace(
+      /（([^（）〔<]*(?:有古卷|或作|原文|原有求救|章.{1,3}[节節])[^（）〔<]*)）/g,
+      '〔$1〕',
+    )
+    .replace(/（(有古卷在此有)：?(<ve\/>\s*<v [^>]*>)?/g, '〔$1〕$2（');
+
 const CHINESE = {
-  read: readUsfx,
+  read: (draft, usfx) => readUsfx(draft, markChineseNotes(usfx)),
   separator: '',
   mends: [
     resolvePlaceholders({joined: /^(?:并于上节|併於上節)$/}),
@@ -82,7 +95,11 @@ export const RECIPES = {
     mends: [joinStanzaLines],
   },
   web: {read: readUsfm, mends: [titlesAsStanzas]},
-  'web-npm': {read: readWebJson, mends: [titlesAsStanzas]},
+  'web-npm': {
+    read: readWebJson,
+    tidy: [NO_SPACE_BEFORE_PUNCTUATION, SPACE_AFTER_PUNCTUATION],
+    mends: [titlesAsStanzas],
+  },
   kjv: {
     read: readUsfm,
     tidy: [[/[¶[\]]/g, '']],
@@ -113,6 +130,7 @@ export const RECIPES = {
   darby: {
     read: readOsisJson,
     file: 'bibles/en/darby.json',
+    tidy: SPACING,
     mends: [
       resolvePlaceholders({omitted: /^Not available$/}),
       liftStanzaName(/^([A-Z]+\.)/),
@@ -123,6 +141,7 @@ export const RECIPES = {
     read: (draft, usfm) => readUsfm(draft, usfm, {flat: true}),
     mends: [
       liftStanzaName(/^([A-Z]+\.?) /),
+      liftSubscription,
       // The psalm itself opens with a word in capitals.
       liftPsalmTitle(
         /^(?!Aleluya)(.*?[.:)!?]) (?=[¡¿]?(?:\p{Lu} )?\p{Lu}{2})/u,
@@ -142,13 +161,13 @@ export const RECIPES = {
       [/´/g, '’'],
       ...SPACING,
     ],
-    mends: [liftStanzaName(/^(\p{L}+) ?[:.]/u)],
+    mends: [liftStanzaName(/^(\p{L}+) ?[:.]/u), liftSubscription],
   },
   alm1911: {
     read: readBookJson,
-    tidy: [[/\*/g, ''], NO_SPACE_BEFORE_PUNCTUATION],
+    tidy: [[/\*/g, ''], ...SPACING],
   },
-  adb1905: {read: readOsisXml},
+  adb1905: {read: readOsisXml, tidy: SPACING},
   krv: {read: readBookJson, mends: [koreanPlaceholders]},
   'krv-hanja': {
     read: readBookJson,

@@ -6,7 +6,8 @@
  *   [flags, 'text']  text outside any verse, such as a heading
  *   'text'           a footnote
  *
- * A verse's text is its spans in order, with at most a space between blocks.
+ * A number in place of a block stands for that many verses, each plain and on a
+ * line of its own. A verse's text is its spans in order, with at most a space between blocks.
  */
 export const BLOCK_TYPES = [
   'paragraph',
@@ -57,7 +58,7 @@ export function decodeLayout(layout, verses) {
     offset += span.text.length;
   }
 
-  return JSON.parse(layout).map(([type, indent, ...stored]) => {
+  function decodeBlock([type, indent, ...stored]) {
     let verse;
     const spans = stored.map((entry) => {
       if (typeof entry === 'string') {
@@ -77,5 +78,18 @@ export function decodeLayout(layout, verses) {
       return span;
     });
     return {type: BLOCK_TYPES[type], ...(indent ? {indent} : {}), spans};
-  });
+  }
+
+  function plainLine() {
+    index += 1;
+    const {verse, text} = verses[index];
+    offset = text.length;
+    return {type: 'line', spans: [{starts: true, text, verse}]};
+  }
+
+  return JSON.parse(layout).flatMap((entry) =>
+    typeof entry === 'number'
+      ? Array.from({length: entry}, plainLine)
+      : decodeBlock(entry),
+  );
 }
