@@ -1,0 +1,11 @@
+/** Without 0, O, 1, I and L, which are misread from a screen or a notice. */
+export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export const CODE_LENGTH = 8;
+
+/** A church or reset code as stored, whatever its case, spaces and dashes. */
+export const normalizeCode = (typed) =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}\u2212]/gu, '')
+    .toUpperCase();

@@ -1,0 +1,9 @@
+export default async function exportAccount(db, userId) {
+  return {
+    account: await db
+      .selectFrom('users')
+      .select(['id', 'email', 'createdAt'])
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(),
+  };
+}

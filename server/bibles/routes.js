@@ -1,0 +1,99 @@
+import {join} from 'node:path';
+
+import {
+  bibleParamsSchema,
+  chapterParamsSchema,
+  chapterQuerySchema,
+  chapterReplySchema,
+  passageQuerySchema,
+  passageReplySchema,
+  searchQuerySchema,
+  searchReplySchema,
+  translationsSchema,
+} from '../../logic/api/bibles.js';
+import {readChapter, readVerses} from '../../logic/bible/reading.js';
+import {chapterRange} from '../../logic/bible/verseIds.js';
+import {searchBible} from '../../logic/search/search.js';
+import {ApiError} from '../errors.js';
+
+const open = (schema) => ({config: {access: 'public'}, schema});
+
+export default async function bibleRoutes(app) {
+  const {bibles, content} = app;
+
+  app.get(
+    '/translations',
+    open({
+      summary: 'The translations that this server has built',
+      response: {200: translationsSchema},
+    }),
+    () => bibles.list(),
+  );
+
+  app.get(
+    '/bibles/:id',
+    open({
+      summary: "A translation's SQLite file, whole or by `Range`",
+      params: bibleParamsSchema,
+    }),
+    async ({params: {id}}, reply) => {
+      bibles.open(id);
+      return reply.sendFile(`${id}.db`, join(content.dir, 'bibles'));
+    },
+  );
+
+  app.get(
+    '/bibles/:id/:book/:chapter',
+    open({
+      summary:
+        "A chapter in the translation's own numbering; `layout` adds `omitted` and `blocks`",
+      params: chapterParamsSchema,
+      querystring: chapterQuerySchema,
+      response: {200: chapterReplySchema},
+    }),
+    async ({params: {id, book, chapter}, query: {layout}}) => {
+      const bible = bibles.open(id);
+      const found = layout
+        ? await readChapter(bible, book, chapter)
+        : {verses: await readVerses(bible, chapterRange(book, chapter))};
+      if (!found?.verses.length) {
+        const message = `Book ${book} has no chapter ${chapter}.`;
+        throw new ApiError(404, 'unknown_chapter', message);
+      }
+      return {book, chapter, ...found};
+    },
+  );
+
+  app.get(
+    '/bibles/:id/passage',
+    open({
+      summary:
+        "The verses between two ids (`bbcccvvv`) in the translation's own numbering",
+      params: bibleParamsSchema,
+      querystring: passageQuerySchema,
+      response: {200: passageReplySchema},
+    }),
+    async ({params: {id}, query}) => ({
+      verses: await readVerses(bibles.open(id), query),
+    }),
+  );
+
+  app.get(
+    '/bibles/:id/search',
+    open({
+      summary: 'Verses that match `q`, and what `q` means as a reference',
+      params: bibleParamsSchema,
+      querystring: searchQuerySchema,
+      response: {200: searchReplySchema},
+    }),
+    async ({params: {id}, query}) => {
+      const {q, offset, limit, firstBook, lastBook} = query;
+      const found = await searchBible(bibles.open(id), id, q, {
+        offset,
+        limit,
+        books: [firstBook, lastBook],
+      });
+      return {...found, references: []};
+    },
+  );
+}

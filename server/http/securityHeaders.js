@@ -1,0 +1,27 @@
+import helmet from '@fastify/helmet';
+
+const SELF = "'self'";
+
+export const sendSecurityHeaders = (app) =>
+  app.register(helmet, {
+    contentSecurityPolicy: {
+      // The defaults upgrade requests to HTTPS, which breaks plain loopback.
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        // SQLite runs as WebAssembly.
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        fontSrc: [SELF, 'data:'],
+        imgSrc: [SELF, 'data:', 'blob:'],
+        mediaSrc: [SELF, 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: [SELF],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // The operator's other subdomains are not ours to decide for.
+    strictTransportSecurity: {includeSubDomains: false},
+  });

@@ -1,0 +1,17 @@
+import {buildContent} from '../../content/build.js';
+import {discardDamagedBibles} from '../bibles/discardDamaged.js';
+
+// The parent's end, however it comes, is ours too.
+process.on('disconnect', () => process.exit(1));
+// Ctrl-C reaches both processes; the parent decides when to stop.
+process.on('SIGINT', () => {});
+process.channel.unref();
+
+const job = JSON.parse(process.argv[2]);
+try {
+  await discardDamagedBibles(job.contentDir);
+  await buildContent({...job, onProgress: (event) => process.send(event)});
+} catch (error) {
+  console.error(error.syscall ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,61 @@
+import {exec} from 'node:child_process';
+import {existsSync, readdirSync, statSync} from 'node:fs';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+
+const ROOT = join(import.meta.dirname, '../..');
+const OUTPUT = join(ROOT, 'web/dist');
+const NEEDED_TO_BUILD = ['web/vite.config.js', 'node_modules/vite'];
+const SOURCES = [
+  'App.jsx',
+  'assets',
+  'components',
+  'data',
+  'logic',
+  'navigation',
+  'package-lock.json',
+  'pages',
+  'styles',
+  'web',
+];
+
+function lastChange(path) {
+  const stats = path !== OUTPUT && statSync(path, {throwIfNoEntry: false});
+  if (!stats) {
+    return 0;
+  }
+  const names = stats.isDirectory() ? readdirSync(path) : [];
+  return Math.max(
+    stats.mtimeMs,
+    ...names.map((name) => lastChange(join(path, name))),
+  );
+}
+
+/** In a checkout, builds the browser app if it is absent or out of date. */
+export async function buildWebAppIfStale() {
+  const builtAt = lastChange(join(OUTPUT, 'index.html'));
+  if (!NEEDED_TO_BUILD.every((path) => existsSync(join(ROOT, path)))) {
+    if (!builtAt) {
+      console.log(
+        'Missing the browser app: web/dist is absent, and only a checkout with Vite can build it. The API works without it.',
+      );
+    }
+    return;
+  }
+  if (SOURCES.every((path) => lastChange(join(ROOT, path)) < builtAt)) {
+    return;
+  }
+  console.log('Building the browser app');
+  try {
+    await promisify(exec)('npm run build:web', {
+      cwd: ROOT,
+      env: {...process.env, NODE_ENV: 'production'},
+      maxBuffer: Infinity,
+    });
+    console.log('Built the browser app');
+  } catch (error) {
+    console.log(
+      `The browser app failed to build. The API works without it.\n${error.stderr}`,
+    );
+  }
+}
