@@ -1,8 +1,9 @@
-import {execFile} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {createInterface} from 'node:readline';
 import {fileURLToPath} from 'node:url';
 
 import pg from 'pg';
@@ -11,9 +12,7 @@ import {subscribeUntil} from '../../server/billing/entitlements.js';
 import {buildServer} from '../../server/buildServer.js';
 import {loadSettings} from '../../server/settings.js';
 
-export const CLI = fileURLToPath(
-  new URL('../../server/cli.js', import.meta.url),
-);
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 export const PASSWORD = 'green pastures, still waters';
 
 const {TEST_DATABASE_URL, CONTENT_DIR, SOURCES_MIRROR} = process.env;
@@ -57,7 +56,7 @@ export async function createInstallation() {
 }
 
 /** The environment of a child process: ours, without the developer's settings. */
-export const childEnv = (env) => ({
+const childEnv = (env) => ({
   PATH: process.env.PATH,
   HOME: process.env.HOME,
   XDG_CACHE_HOME: process.env.XDG_CACHE_HOME,
@@ -74,6 +73,22 @@ export const runCommand = (env, ...args) =>
       (error, stdout, stderr) =>
         resolve({status: error?.code ?? 0, stdout, stderr}),
     );
+  });
+
+/** The real command on a free port, as `{child, address}` once it listens. */
+export const spawnServer = (env, ...args) =>
+  new Promise((resolve, reject) => {
+    const child = spawn(process.execPath, [CLI, 'start', ...args], {
+      env: childEnv({PORT: '0', ...env}),
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    child.on('exit', () => reject(new Error('The server did not start.')));
+    createInterface(child.stdout).on('line', (line) => {
+      const address = / is at (\S+)$/.exec(line)?.[1];
+      if (address) {
+        resolve({child, address});
+      }
+    });
   });
 
 /** `get(url, headers)`, `post(url, body, headers)` and so on, in process. */

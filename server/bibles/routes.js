@@ -11,12 +11,23 @@ import {
   searchReplySchema,
   translationsSchema,
 } from '../../logic/api/bibles.js';
+import {toKjv} from '../../logic/bible/numbering.js';
 import {readChapter, readVerses} from '../../logic/bible/reading.js';
+import {findTranslation} from '../../logic/bible/translations.js';
 import {chapterRange} from '../../logic/bible/verseIds.js';
+import {parseReference} from '../../logic/references/parse.js';
+import {toWire} from '../../logic/references/wire.js';
 import {searchBible} from '../../logic/search/search.js';
 import {ApiError} from '../errors.js';
 
 const open = (schema) => ({config: {access: 'public'}, schema});
+
+/** What `query` means if it reads as a reference, in KJV numbering. */
+function referencesIn(query, translationId, language) {
+  const locales = [findTranslation(translationId).locale, language, 'en'];
+  const {ranges = []} = parseReference(query, {locales, translationId}) ?? {};
+  return ranges.map((range) => toWire(toKjv(translationId, range)));
+}
 
 export default async function bibleRoutes(app) {
   const {bibles, content} = app;
@@ -87,13 +98,13 @@ export default async function bibleRoutes(app) {
       response: {200: searchReplySchema},
     }),
     async ({params: {id}, query}) => {
-      const {q, offset, limit, firstBook, lastBook} = query;
+      const {q, offset, limit, firstBook, lastBook, language} = query;
       const found = await searchBible(bibles.open(id), id, q, {
         offset,
         limit,
         books: [firstBook, lastBook],
       });
-      return {...found, references: []};
+      return {...found, references: referencesIn(q, id, language)};
     },
   );
 }

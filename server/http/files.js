@@ -68,16 +68,20 @@ export function serveWebApp(app, webDir) {
   app.get(
     '/*',
     {config: {access: 'public'}, schema: {hide: true}},
-    async ({params: {'*': name}}, reply) =>
-      name === '' || name.endsWith('/')
-        ? reply.callNotFound()
-        : sendWebFile(reply, name),
+    ({params: {'*': name}}, reply) => {
+      if (name === '' || name.endsWith('/')) {
+        reply.callNotFound();
+      } else {
+        sendWebFile(reply, name);
+      }
+    },
   );
 
-  app.setNotFoundHandler(async (request, reply) => {
+  app.setNotFoundHandler((request, reply) => {
     if (wantsPage(request) || (isRead(request) && APP_PATH.test(request.url))) {
-      return sendIndex(reply);
+      sendIndex(reply);
+    } else {
+      throw new ApiError(404, 'not_found', 'There is nothing at this address.');
     }
-    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 }

@@ -5,6 +5,9 @@ import {discardDamagedBibles} from '../bibles/discardDamaged.js';
 process.on('disconnect', () => process.exit(1));
 // Ctrl-C reaches both processes; the parent decides when to stop.
 process.on('SIGINT', () => {});
+if (!process.connected) {
+  process.exit(1);
+}
 process.channel.unref();
 
 const job = JSON.parse(process.argv[2]);

@@ -55,6 +55,8 @@ export async function start(settings) {
     throw error.syscall ? explainListenFault(error, settings) : error;
   };
   await checkPort(settings).catch(failToListen);
+  const app = await buildServer(settings);
+  stopOnSignal(app);
 
   const build = startContentBuild(settings);
   // The server carries on with whatever was built before a failure.
@@ -62,8 +64,6 @@ export async function start(settings) {
     console.error(error.message);
     return ['content'];
   });
-  const app = await buildServer(settings);
-  stopOnSignal(app);
   app.content.building = true;
   outcome.then((missing) =>
     Object.assign(app.content, {missing, building: false}),

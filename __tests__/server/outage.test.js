@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {connect, createServer} from 'node:net';
+import {test} from 'node:test';
+
+import {sql} from 'kysely';
+
+import {serverFor, startTestServer} from '../support/testServer.js';
+
+/** A loopback relay to the test database, which can be cut and mended. */
+async function relayTo(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const target = {host: url.hostname, port: url.port || 5432};
+  const sockets = [];
+  const relay = createServer((near) => {
+    const far = connect(target);
+    for (const socket of [near, far]) {
+      sockets.push(socket.on('error', () => socket.destroy()));
+    }
+    near.pipe(far).pipe(near);
+  });
+  const listen = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
+  await listen(0);
+  url.host = `127.0.0.1:${relay.address().port}`;
+  return {
+    url: url.href,
+    mend: () => listen(url.port),
+    cut() {
+      relay.close();
+      sockets.forEach((socket) => socket.destroy());
+    },
+  };
+}
+
+// SQLite is in the process, and has no connection to lose.
+if (process.env.TEST_DATABASE_URL) {
+  test('PostgreSQL goes away and comes back', async (t) => {
+    const owner = await serverFor(t);
+    const relay = await relayTo(owner.env.DATABASE_URL);
+    const server = await startTestServer({
+      sharing: owner,
+      env: {DATABASE_URL: relay.url},
+      prepare: (app) =>
+        app.post('/interrupted', () =>
+          app.db.transaction().execute(async (trx) => {
+            await trx.deleteFrom('users').execute();
+            relay.cut();
+            await sql`select 1`.execute(trx);
+          }),
+        ),
+    });
+    t.after(() => server.close().then(relay.cut));
+    const reader = await server.signUp();
+
+    for (const {status, body} of [
+      await reader.post('/interrupted'),
+      await reader.get('/account'),
+    ]) {
+      assert.deepEqual([status, body.code], [503, 'database_unavailable']);
+    }
+    assert.equal((await server.get('/translations')).status, 200);
+    await relay.mend();
+    assert.equal((await reader.get('/account')).body.id, reader.id);
+  });
+}
