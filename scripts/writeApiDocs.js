@@ -3,6 +3,7 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
+import {format} from 'prettier';
 import {z} from 'zod';
 
 import {buildServer} from '../server/buildServer.js';
@@ -85,5 +86,5 @@ function describeRoute(route) {
 const sections = (await listRoutes()).map(describeRoute);
 await writeFile(
   new URL('../docs/api.md', import.meta.url),
-  [INTRODUCTION, ...sections].join('\n'),
+  await format([INTRODUCTION, ...sections].join('\n'), {parser: 'markdown'}),
 );

@@ -21,6 +21,13 @@ import {knownTimeZone} from './usage/localDay.js';
 const REQUEST_TIMEOUT_MS = 60_000;
 const BUILT_WEB_APP = fileURLToPath(new URL('../web/dist', import.meta.url));
 
+/** `?limit=&language=` asks for the defaults. */
+async function dropBlankParameters(request) {
+  request.query = Object.fromEntries(
+    Object.entries(request.query).filter(([, value]) => value !== ''),
+  );
+}
+
 function addServices(app, {settings, db, now, passwordCost}) {
   const content = createBuiltContent(settings.CONTENT_DIR);
   app.decorate('settings', settings);
@@ -68,6 +75,7 @@ export async function buildServer(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   acceptJsonBodies(app);
+  app.addHook('preValidation', dropBlankParameters);
 
   await sendSecurityHeaders(app);
   await limitRates(app);

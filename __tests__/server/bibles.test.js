@@ -86,6 +86,12 @@ describe(
       }
     });
 
+    test('a blank parameter takes its default', async () => {
+      const blanks = {offset: '', limit: '', language: ''};
+      const {results} = await search('kjv', {q: 'shepherd', ...blanks});
+      assert.equal(results.length, 50);
+    });
+
     test('no short query is an error', async () => {
       for (const q of [
         '',

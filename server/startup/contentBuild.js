@@ -48,7 +48,7 @@ export function startContentBuild({CONTENT_DIR, SOURCES_MIRROR}, only = []) {
     child.on('close', (status, signal) => {
       if (status !== 0) {
         const how = signal ?? `status ${status}`;
-        const message = `The content build in ${CONTENT_DIR} stopped (${how}). The next start takes it up again.`;
+        const message = `The content build in ${CONTENT_DIR} stopped (${how}).`;
         reject(new OperatorError(message));
         return;
       }

@@ -13,7 +13,18 @@ process.channel.unref();
 const job = JSON.parse(process.argv[2]);
 try {
   await discardDamagedBibles(job.contentDir);
-  await buildContent({...job, onProgress: (event) => process.send(event)});
+  let hasSteps = false;
+  await buildContent({
+    ...job,
+    onProgress(event) {
+      hasSteps = true;
+      process.send(event);
+    },
+  });
+  if (!hasSteps) {
+    console.error(`No topic or step is named ${job.only}.`);
+    process.exitCode = 1;
+  }
 } catch (error) {
   console.error(error.syscall ? error.message : error);
   process.exitCode = 1;

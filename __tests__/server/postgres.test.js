@@ -5,7 +5,11 @@ import {test} from 'node:test';
 
 import {sql} from 'kysely';
 
-import {serverFor, startTestServer} from '../support/testServer.js';
+import {
+  createInstallation,
+  serverFor,
+  startTestServer,
+} from '../support/testServer.js';
 
 /** A loopback relay to the test database, which can be cut and mended. */
 async function relayTo(databaseUrl) {
@@ -32,8 +36,20 @@ async function relayTo(databaseUrl) {
   };
 }
 
-// SQLite is in the process, and has no connection to lose.
+// SQLite serves one server, and has no connection to lose.
 if (process.env.TEST_DATABASE_URL) {
+  test('servers that start together migrate once and share sessions', async (t) => {
+    const sharing = await createInstallation();
+    const servers = await Promise.all(
+      Array.from({length: 3}, () => serverFor(t, {sharing})),
+    );
+    t.after(sharing.remove);
+    const reader = await servers[0].signUp();
+    const elsewhere = servers[1].withToken(reader.token);
+    assert.equal((await elsewhere.post('/auth/sign-out')).status, 204);
+    assert.equal((await reader.get('/account')).status, 401);
+  });
+
   test('PostgreSQL goes away and comes back', async (t) => {
     const owner = await serverFor(t);
     const relay = await relayTo(owner.env.DATABASE_URL);
