@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {BLOCK_SIZE, packPositions} from '../../logic/search/positions.js';
 import {BREAK_WIDTH, tokenize} from '../../logic/search/tokens.js';
 import {entriesOf} from './search/entries.js';
@@ -8,17 +9,18 @@ const SCHEMA = `
   CREATE TABLE search_terms (
     term TEXT, list_id INTEGER, is_exact, PRIMARY KEY (term, list_id)
   ) WITHOUT ROWID;
-  CREATE TABLE search_verses (ids, blocks);`;
+  CREATE TABLE search_verses (hash, ids, first_blocks);`;
 
 // Wider than any break, so that no phrase runs on into the next verse.
 const VERSE_GAP = BREAK_WIDTH + 1;
 
-/** A list of positions for each printed form, and the verse of each block. */
+/** A list of positions for each printed form, and each verse's first block. */
 function collectLists(verses, translationId) {
   const lists = new Map();
-  const verseOfBlock = [];
-  verses.forEach(({text}, verse) => {
-    const start = verseOfBlock.length * BLOCK_SIZE;
+  // Block 0 stays empty, so that no packed list holds a zero byte.
+  const firstBlocks = [1];
+  for (const {text} of verses) {
+    const start = firstBlocks.at(-1) * BLOCK_SIZE;
     const tokens = tokenize(text);
     for (const {form, position, width} of entriesOf(tokens, translationId)) {
       if (!lists.has(form)) {
@@ -28,14 +30,18 @@ function collectLists(verses, translationId) {
     }
     const {position = 0, width = 0} = tokens.at(-1) ?? {};
     const end = start + position + width + VERSE_GAP;
-    while (verseOfBlock.length * BLOCK_SIZE < end) {
-      verseOfBlock.push(verse);
-    }
-  });
-  return {lists, verseOfBlock};
+    firstBlocks.push(Math.ceil(end / BLOCK_SIZE));
+  }
+  return {lists, firstBlocks};
 }
 
-const asBlob = (numbers) => Buffer.from(numbers.buffer);
+function writeVerseMap(database, verses, firstBlocks) {
+  const blobs = [verses.map(({id}) => id), firstBlocks].map(packPositions);
+  const hash = createHash('sha256').update(Buffer.concat(blobs)).digest('hex');
+  database
+    .prepare('INSERT INTO search_verses VALUES (?, ?, ?)')
+    .run(hash, ...blobs);
+}
 
 function writeLists(database, lists, termsOf) {
   const addList = database.prepare('INSERT INTO search_lists VALUES (?, ?, ?)');
@@ -43,7 +49,7 @@ function writeLists(database, lists, termsOf) {
   // In alphabetical order, the lists of one prefix lie on few pages.
   [...lists.keys()].sort().forEach((form, id) => {
     const {width, positions} = lists.get(form);
-    addList.run(id, width, asBlob(packPositions(positions)));
+    addList.run(id, width, packPositions(positions));
     for (const [term, isExact] of termsOf(form)) {
       addTerm.run(term, id, Number(isExact));
     }
@@ -55,16 +61,10 @@ export function addSearchIndex(database, translationId) {
   const verses = database
     .prepare('SELECT id, text FROM verses ORDER BY id')
     .all();
-  const {lists, verseOfBlock} = collectLists(verses, translationId);
-  const countOf = (form) => lists.get(form)?.positions.length ?? 0;
+  const {lists, firstBlocks} = collectLists(verses, translationId);
   database.transaction(() => {
     database.exec(SCHEMA);
-    writeLists(database, lists, termFinder(translationId, countOf));
-    database
-      .prepare('INSERT INTO search_verses VALUES (?, ?)')
-      .run(
-        asBlob(Int32Array.from(verses, ({id}) => id)),
-        asBlob(Uint16Array.from(verseOfBlock)),
-      );
+    writeLists(database, lists, termFinder(translationId, lists));
+    writeVerseMap(database, verses, firstBlocks);
   })();
 }

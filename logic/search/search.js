@@ -2,15 +2,10 @@ import {BOOK_COUNT} from '../bible/books.js';
 import {findTranslation} from '../bible/translations.js';
 import {splitVerseId} from '../bible/verseIds.js';
 import {inSequence, wholeHits} from './hits.js';
-import {findMatches} from './matches.js';
+import {findMatches, hitsByVerse} from './matches.js';
 import {MAX_QUERY_LENGTH, isQueryTooLong, parseQuery} from './query.js';
 import {rankVerses} from './ranking.js';
-import {
-  readHits,
-  readVerseMap,
-  readVerseRows,
-  verseStart,
-} from './storedIndex.js';
+import {readHits, readVerseMap, readVerseRows} from './storedIndex.js';
 import {BREAK_WIDTH} from './tokens.js';
 
 const TOUCHING = [0];
@@ -50,8 +45,12 @@ function matchClauses(clauses, hitsOf, wordGaps) {
 }
 
 async function readResults(db, verseMap, verses, hits) {
+  if (verses.length === 0) {
+    return [];
+  }
+  const verseHits = hitsByVerse(verseMap, verses, hits);
   const ids = verses.map((verse) => verseMap.ids[verse]);
-  const rows = ids.length > 0 ? await readVerseRows(db, ids) : [];
+  const rows = await readVerseRows(db, ids);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return ids.map((id, index) => {
     const {text, end_verse: endVerse} = rowsById.get(id);
@@ -59,7 +58,7 @@ async function readResults(db, verseMap, verses, hits) {
       ...splitVerseId(id),
       ...(endVerse ? {endVerse} : {}),
       text,
-      matches: findMatches(text, verseStart(verseMap, verses[index]), hits),
+      matches: findMatches(text, verseHits.get(verses[index])),
     };
   });
 }

@@ -1,8 +1,12 @@
-/**
+/*
  * How the spelling of each old text differs from today's, as rewrites of a
  * lower-case word. None holds for every word, so each is tried both ways; a
  * result that is no word is never typed, and costs only its row.
  */
+
+/** Marks a rewrite that can make another word, as "voz" makes "vos". */
+const GUESS = true;
+
 const GREEK_DIGRAPHS = [
   [/ph/g, 'f'],
   [/([tr])h/g, '$1'],
@@ -13,71 +17,100 @@ const SPANISH = [
   [/ch(?=[râôû]|$)/g, 'c'],
   [/ch(?=[êî])/g, 'qu'],
   [/([bdfmpst])\1/g, '$1'],
-  [/(?<=..[aeiíé])m$/, 'n'],
+  [/(?<=..[aeiíé])m$/, 'n', GUESS],
   [/^(o|su)bs(?=[ct])/, '$1s'],
   [/^tras(?=[fgp])/, 'trans'],
-  [/^ye(?=rb|dr|rr)/, 'hie'],
-  [/^(re|pre)e/, '$1'],
+  [/^ye(?=rb|dr|rr)/, 'hie', GUESS],
+  [/^(re|pre)e/, '$1', GUESS],
 ];
 
 const PORTUGUESE = [
   ...GREEK_DIGRAPHS,
   [/ch(?=[rl]|$)|(?<=[rs])ch(?=[aoã])|(?<=..)ch(?=[aáo].)/g, 'c'],
-  [/ch(?=[eéií])/g, 'qu'],
+  [/ch(?=[eéií])/g, 'qu', GUESS],
   [/y/g, 'i'],
   [/([bcdfglmnpt])\1/g, '$1'],
-  [/(?<=.)[cp](?=[tç])/g, ''],
+  [/(?<=.)[cp](?=[tç])/g, '', GUESS],
   [/mp(?=[tç])/g, 'n'],
   [/(?<=.)[mg]n/g, 'n'],
   [/^sc(?=[ei])/, 'c'],
   [/^ps(?=a)/, 's'],
-  [/(?<=[aeiouáx])h|(?<=^in)h|(?<=^des)h/g, ''],
+  [/(?<=[aeiouáx])h|(?<=^in)h|(?<=^des)h/g, '', GUESS],
   [/^h(?=erv|ombr|ontem|[uú]mid)/, ''],
-  [/(?<=[aáoóu])e(?=s?$)/, 'i'],
+  [/(?<=[aáoóu])e(?=s?$)/, 'i', GUESS],
   [/[eé]o(?=s?$)/, 'eu'],
-  [/(?<=..)z(?=$|[aeiouáã])/g, 's'],
-  [/(?<=..[aeiou])s(?=[aeiouáã])/g, 'z'],
+  [/(?<=.)z(?!es$)(?=$|[aeiouáã])/g, 's', GUESS],
+  [/(?<=..[aeiou])s(?=[aeiouáã])/g, 'z', GUESS],
   [/^e(?=gr|gu|dad)/, 'i'],
   [/(?<=^cr)e(?=[aoá])/, 'i'],
-  [/e(?=[aá]s?$)/, 'ei'],
-  [/(?<=..)ou(?=[sdt])/, 'oi'],
+  [/e(?=[aá]s?$)/, 'ei', GUESS],
+  [/(?<=.)ou(?=[sdt])/, 'oi'],
+  [/(?<=^|[^aeiou])oi(?=[rt])/, 'ou', GUESS],
+  [/m(?=[cdfgqstv])/g, 'n'],
+  [/(?<=..[eit])u(?=s?$)|(?<=..b)u(?=s?$)/, 'o', GUESS],
+  [/(?<=..[dlt])e(?=os?$)/, 'i', GUESS],
+  [/(?<=..[bg])o(?=a)/, 'u', GUESS],
+  [/(?<=^p?re)s(?=[aeou])/, 'ss', GUESS],
+  [/(?<=n)ç/, 's'],
+  [/(?<=[aou])g(?=e[is])/, 'j'],
+  [/^simi/, 'seme'],
   [/^log(?=ar)/, 'lug'],
   [/^qu(?=atorze|oci)/, 'c'],
-  [/an(?=s?$)/, 'ã'],
+  [/an(?=s?$)/, 'ã', GUESS],
+  // Hebrew names have lost their last consonant or gained a vowel after it.
+  [/(?<=.[aeiouáéó])[bdt]$/, '', GUESS],
+  [/(?<=.[aeiou][bdfgt])$/, 'e', GUESS],
+  [/(?<=.[aeiou])[ck]$/, 'que', GUESS],
+  [/(?<=.[eio])n$/, 'm', GUESS],
 ];
 
 const FILIPINO = [
-  [/c(?=[ei])|z/g, 's'],
+  [/c(?=[ei])|z/g, 's', GUESS],
   [/ch|c(?![eih])|qu(?=[ei])/g, 'k'],
   [/j/g, 'h'],
   [/ph|f/g, 'p'],
   [/ph/g, 'f'],
-  [/th/g, 't'],
+  [/th/g, 't', GUESS],
   [/v/g, 'b'],
   [/x/g, 'ks'],
   [/ll/g, 'ly'],
-  [/(?<=^|[aeiour])g(?=e)/g, 'h'],
+  [/(?<=^|[aeiour])g(?=e|ip)/g, 'h', GUESS],
   [/ng(?=el)/g, 'ngh'],
   [/(?<=[^aeiou])gu(?=[ei])|^gu(?=[ei])/g, 'g'],
   [/(?<=[^aeiou])i(?=[aeo])/g, 'iy'],
-  [/(?<=..[^aeiou])iy?(?=[aeo])/g, 'y'],
+  [/(?<=[^aeiou])iy?(?=[aeo])/g, 'y'],
   [/(?<=[^aeiou])u(?=[aei])/g, 'uw'],
   [/(?<=.[^aeiou])uw?(?=[aei])/g, 'w'],
-  [/(?<=[^aeiou]a|si)ng(?=[dlrst])/g, 'n'],
-  [/(?<=[^aeiou]a|si)ng(?=[bp])/g, 'm'],
+  [/(?<=.[aio])ng(?=[dlrst])/g, 'n'],
+  [/(?<=.[aio])ng(?=[bp])/g, 'm'],
+  [/(?<=..)o(?=man|mp|sdi)/, 'u'],
   [/(?<=...k)e(?=$|ng$)/, 'i'],
   [/(?<=a)ye(?=$|ng$)/, 'e'],
 ];
 
 const REWRITES = {rv1909: SPANISH, alm1911: PORTUGUESE, adb1905: FILIPINO};
 
-/** The word itself, and every way in which it may be spelled today. */
-export function modernSpellings(word, translationId) {
+function rewrite(word, rewrites) {
   const spellings = new Set([word]);
-  for (const [pattern, replacement] of REWRITES[translationId] ?? []) {
+  for (const [pattern, replacement] of rewrites) {
     for (const spelling of [...spellings]) {
       spellings.add(spelling.replace(pattern, replacement));
     }
   }
   return spellings;
+}
+
+/**
+ * The word itself, and every way in which it may be spelled today. A guess is
+ * dropped if the text prints it as a word of its own.
+ */
+export function modernSpellings(word, translationId, isPrinted) {
+  const rewrites = REWRITES[translationId] ?? [];
+  const sure = rewrite(
+    word,
+    rewrites.filter(([, , isGuess]) => !isGuess),
+  );
+  return [...rewrite(word, rewrites)].filter(
+    (spelling) => sure.has(spelling) || !isPrinted(spelling),
+  );
 }

@@ -10,17 +10,15 @@ const ENGLISH_CONTRACTION = /'(ll|re|d)$/;
 const exactTerms = (spellings) =>
   new Map(spellings.map((spelling) => [foldLetters(spelling), true]));
 
-function wordTerms(form, {id, language}, countOf) {
-  const unhyphenated = form.replaceAll('-', '');
-  const joined = unhyphenated.replaceAll("'", '');
-  if (language === 'en' && ENGLISH_CONTRACTION.test(form) && countOf(joined)) {
-    return new Map();
-  }
-  const terms = exactTerms(joined === unhyphenated ? [joined] : []);
-  for (const spelling of modernSpellings(joined, id)) {
-    const term = foldLetters(spelling);
-    // Where "gods" is the commoner word, "God's" is found by it but ranks last.
-    terms.set(term, terms.get(term) || countOf(spelling) < countOf(form));
+function wordTerms(form, {id, language}, countOf, isPrinted) {
+  const joined = form.replace(/['-]/g, '');
+  const terms = exactTerms(modernSpellings(joined, id, isPrinted));
+  if (language === 'en' && form.includes("'") && countOf(joined) > 0) {
+    if (ENGLISH_CONTRACTION.test(form)) {
+      return new Map();
+    }
+    // Where "gods" is the commoner word, it finds "God's" but ranks it last.
+    terms.set(foldLetters(joined), countOf(joined) < countOf(form));
   }
   return terms;
 }
@@ -29,7 +27,8 @@ function wordTerms(form, {id, language}, countOf) {
  * Gives a function from a printed form to the terms that find it, as a map
  * from each term to whether it counts as that very word.
  */
-export function termFinder(translationId, countOf) {
+export function termFinder(translationId, lists) {
+  const countOf = (form) => lists.get(form)?.positions.length ?? 0;
   const translation = findTranslation(translationId);
   if (translation.language === 'zh') {
     const variantsOf = characterVariants(countOf);
@@ -38,5 +37,7 @@ export function termFinder(translationId, countOf) {
   if (translation.language === 'ko') {
     return (form) => exactTerms(form.split(ALSO));
   }
-  return (form) => wordTerms(form, translation, countOf);
+  const printed = new Set([...lists.keys()].map(foldLetters));
+  const isPrinted = (word) => printed.has(foldLetters(word));
+  return (form) => wordTerms(form, translation, countOf, isPrinted);
 }
