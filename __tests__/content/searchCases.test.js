@@ -54,7 +54,7 @@ const RESPELLED = {
   alm1911: `Cristo=Christo profeta=propheta abismo=abysmo criou=creou ele=elle
     fruto=fructo batismo=baptismo contigo=comtigo ouro=oiro Davi=David`,
   rv1909: 'Jerusalén=Jerusalem oscuridad=obscuridad Josafat=Josaphat',
-  cuvs: '什么=甚么 借着=藉着 约旦河=约但河',
+  cuvs: '什么=甚么 够=彀 约旦河=约但河',
   cuvt: '怜悯=憐憫 什麼=甚麼 什么=甚麼',
 };
 

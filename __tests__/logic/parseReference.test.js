@@ -116,3 +116,10 @@ test('a verse that only one translation numbers exists in it alone', () => {
   assert.equal(meaningOf('3 John 15', ['en'], 'krv'), '3 John 1:15');
   assert.equal(meaningOf('3 John 15', ['en']), null);
 });
+
+test('a KJV number that a translation lacks leads to the same words', () => {
+  assert.equal(meaningOf('Jonás 1:17', ['es'], 'rv1909'), 'Jonah 2:1');
+  assert.equal(meaningOf('Jonás 2:1', ['es'], 'rv1909'), 'Jonah 2:1');
+  assert.equal(meaningOf('Rom 16:25-27', ['en'], 'web'), 'Romans 14:24-26');
+  assert.equal(meaningOf('Rom 16:20-27', ['en'], 'web'), 'Romans 16:20-27');
+});

@@ -28,7 +28,7 @@ export const DETERMINERS = wordSet(`
 /** After a number, these make it an amount or a time. */
 export const UNITS = wordSet(`
   % am pm h hs hrs time times day days week weeks month months year years
-  hour hours minute minutes people dollars percent more
+  hour hours minute minutes people dollars percent
   vez veces vezes dia dias semana semanas mes meses ano anos hora horas
   minutos personas pessoas beses araw linggo buwan taon oras
   次 个 個 岁 歲 年 月 天 点 點 位 名 번 개 살 년 월 명 분`);

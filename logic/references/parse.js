@@ -1,3 +1,5 @@
+import {fromKjv, toKjv} from '../bible/numbering.js';
+import {verseRange} from '../bible/verseIds.js';
 import {NAMES_IN_THE_TEXT} from './everydayWords.js';
 import {isOneOf} from './lexer.js';
 import {readNames, weightOf} from './names.js';
@@ -29,8 +31,23 @@ function meaningOfName({book, outsideCanon, key, isFull, isPrefix}) {
   return isDistinct ? {kind: 'book', book} : null;
 }
 
+/** A KJV number that the translation doesn't use leads to where its words are. */
+function inOwnNumbers(range, translationId) {
+  const ownOf = (id) => {
+    const verse = verseRange(id);
+    const asKjv = toKjv(translationId, verse);
+    const isKjvNumber = asKjv.start === id && asKjv.end === id;
+    return isKjvNumber ? fromKjv(translationId, verse) : verse;
+  };
+  const [from, to] = [ownOf(range.start), ownOf(range.end)];
+  const isInside = (id, {start, end}) => start <= id && id <= end;
+  const start = isInside(range.start, from) ? range.start : from.start;
+  const end = isInside(range.end, to) ? range.end : to.end;
+  return start <= end ? {start, end} : range;
+}
+
 function readPassages(source, start) {
-  const {tokens} = source;
+  const {tokens, translationId} = source;
   const ranges = [];
   let index = start;
   while (true) {
@@ -45,7 +62,9 @@ function readPassages(source, start) {
     if (!passage) {
       return null;
     }
-    passage.items.forEach((item) => ranges.push(item.range));
+    for (const {range} of passage.items) {
+      ranges.push(translationId ? inOwnNumbers(range, translationId) : range);
+    }
     if (endsText(tokens, passage.next)) {
       return {kind: 'passage', ranges};
     }
@@ -62,8 +81,8 @@ function readPassages(source, start) {
 /**
  * What the whole of a typed text means as a reference: null,
  * `{kind: 'passage', ranges}`, `{kind: 'book', book}` or
- * `{kind: 'outsideCanon', name}`. Numbers come back as typed; a verse must
- * exist in the KJV or in the numbering of `translationId`.
+ * `{kind: 'outsideCanon', name}`. Ranges are in the numbering of
+ * `translationId`, or in the KJV's without one.
  */
 export function parseReference(text, {locales, translationId} = {}) {
   const source = openText(text, {locales, translationId, isProse: false});

@@ -7,6 +7,7 @@ import {
   verseId,
   verseRange,
 } from '../bible/verseIds.js';
+import {UNITS} from './everydayWords.js';
 import {isOneOf, lex, skip, tokenAt} from './lexer.js';
 import {readNames, tablesFor} from './names.js';
 import {readPoint} from './points.js';
@@ -132,9 +133,12 @@ function continuesList({tokens}, item, point, previous, startsChapter) {
   if (point.number === undefined) {
     return true;
   }
+  if (point.isSpelled || isOneOf(UNITS, tokens, item.next)) {
+    return false;
+  }
   const endsClause = ['mark', 'end'].includes(tokenAt(tokens, item.next).type);
   const rises = item.range?.start > previous.range?.end;
-  return !point.isSpelled && (endsClause || (rises && !startsChapter));
+  return endsClause || (rises && !startsChapter);
 }
 
 function readNextItem(source, previous, separator) {

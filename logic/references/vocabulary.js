@@ -18,7 +18,7 @@ export const TITLE_WORDS = wordSet(`
   . the book gospel letter epistle of to according st saint paul
   el la los libro evangelio carta epistola de del segun a san s
   o livro evangelho segundo do dos aos sao
-  ang aklat ebanghelyo sulat ayon ng ni kay sa`);
+  ang aklat ebanghelyo mabuting balita sulat ayon ng ni kay sa`);
 
 export const CHAPTER_WORDS = wordSet(`
   chapter chapters chap ch capitulo capitulos cap kabanata kab 第 제`);

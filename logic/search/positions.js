@@ -1,5 +1,3 @@
-/* eslint-disable no-bitwise */
-
 /**
  * A position counts tokens from the start of the Bible. Every verse starts on
  * a multiple of BLOCK_SIZE, so a small table leads from a position to its verse.

@@ -20,15 +20,15 @@ Nehemiah|Neh|Ne
 Esther|Esth|Es|Est
 Job|Job|Jb
 Psalms|Ps|Psalm|Psa|Pss|Psm|Pslm
-Proverbs|Prov|Pr|Pro|Prv|Pv
-Ecclesiastes|Eccl|Ec|Ecc|Eccles|Qoheleth|Qoh
-Song of Solomon|Song|Song of Songs|Song of Sol|Songs of Solomon|Songs|So|Sg|Sng|SS|SoS|Canticles|Canticle of Canticles|Cant
+Proverbs|Prov|Pr|Pro|Prv|Pv|Prvb
+Ecclesiastes|Eccl|Ec|Ecc|Eccles|Qoheleth|Qoh|Ecl
+Song of Solomon|Song|Song of Songs|Song of Sol|Songs of Solomon|Songs|So|Sg|Sng|SS|SoS|Canticles|Canticle of Canticles|Cant|Sgs
 Isaiah|Isa|Is
 Jeremiah|Jer|Je|Jr
 Lamentations|Lam|La|Lm
 Ezekiel|Ezek|Ez|Eze|Ezk
-Daniel|Dan|Da|Dn
-Hosea|Hos|Ho
+Daniel|Dan|Da|Dn|Dl
+Hosea|Hos|Ho|Hs
 Joel|Joel|Joe|Jl|Jol
 Amos|Amos|Am
 Obadiah|Obad|Ob|Oba|Obd
@@ -36,28 +36,28 @@ Jonah|Jonah|Jon|Jnh
 Micah|Mic|Mi
 Nahum|Nah|Na|Nam
 Habakkuk|Hab|Hb|Habakuk|Habbakuk
-Zephaniah|Zeph|Zep|Zp
+Zephaniah|Zeph|Zep|Zp|Zph
 Haggai|Hag|Hg
-Zechariah|Zech|Zec|Zc|Zachariah
+Zechariah|Zech|Zec|Zc|Zachariah|Zch
 Malachi|Mal|Ml
 Matthew|Matt|Mt|Mat|Mathew
 Mark|Mark|Mk|Mr|Mrk|Mar
 Luke|Luke|Lk|Lu|Luk
-John|John|Jn|Jo|Joh|Jhn
+John|John|Jn|Jo|Joh|Jhn|Jhon
 Acts|Acts|Ac|Act|Acts of the Apostles
-Romans|Rom|Ro|Rm
+Romans|Rom|Ro|Rm|Roms
 1 Corinthians|1 Cor|1 Co
 2 Corinthians|2 Cor|2 Co
 Galatians|Gal|Ga|Gl|Galations
-Ephesians|Eph|Ep
-Philippians|Phil|Php|Phi|Ph|Pp|Phillipians|Phillippians|Philipians
+Ephesians|Eph|Ep|Ephs
+Philippians|Phil|Php|Phi|Ph|Pp|Phillipians|Phillippians|Philipians|Phlp
 Colossians|Col|Collosians|Colosians
 1 Thessalonians|1 Thess|1 Th|1 Thes|1 Ths
 2 Thessalonians|2 Thess|2 Th|2 Thes|2 Ths
 1 Timothy|1 Tim|1 Ti|1 Tm
 2 Timothy|2 Tim|2 Ti|2 Tm
 Titus|Titus|Tit|Ti
-Philemon|Phlm|Phm|Philem|Pm
+Philemon|Phlm|Phm|Philem|Pm|Phmn
 Hebrews|Heb|He
 James|Jas|Jm|Jms|Ja
 1 Peter|1 Pet|1 Pe|1 Pt|1 P
@@ -65,7 +65,7 @@ James|Jas|Jm|Jms|Ja
 1 John|1 John|1 Jn|1 Jo|1 Joh|1 Jhn|1 J
 2 John|2 John|2 Jn|2 Jo|2 Joh|2 Jhn|2 J
 3 John|3 John|3 Jn|3 Jo|3 Joh|3 Jhn|3 J
-Jude|Jude|Jud|Jd
+Jude|Jude|Jud|Jd|Jde
 Revelation|Rev|Re|Rv|Revelations|Revelation of John|Apocalypse`,
   outsideCanon: `
 Tobit|Tob|Tb|Tobias

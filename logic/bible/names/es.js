@@ -26,17 +26,17 @@ Cantares|Cnt|Cant|Ct|Cantar de los Cantares|Cantar de Cantares
 Isaías|Is|Isa
 Jeremías|Jer|Jr
 Lamentaciones|Lm|Lam
-Ezequiel|Ez
+Ezequiel|Ez|Ezq
 Daniel|Dn|Dan
 Oseas|Os
 Joel|Jl
 Amós|Am
 Abdías|Abd|Ab
 Jonás|Jon
-Miqueas|Mi|Miq
+Miqueas|Mi|Miq|Mq
 Nahúm|Nah|Na
 Habacuc|Hab|Ha
-Sofonías|Sof|So
+Sofonías|Sof|So|Sf
 Hageo|Hag|Ageo|Ag
 Zacarías|Zac|Za
 Malaquías|Mal|Ml
@@ -44,7 +44,7 @@ Mateo|Mt|Mat
 Marcos|Mr|Mc|Mar|Mrc
 Lucas|Lc|Luc
 Juan|Jn
-Hechos|Hch|Hech|Hechos de los Apóstoles
+Hechos|Hch|Hech|Hechos de los Apóstoles|Hc
 Romanos|Ro|Rom|Rm
 1 Corintios|1 Co|1 Cor
 2 Corintios|2 Co|2 Cor
@@ -57,7 +57,7 @@ Colosenses|Col
 1 Timoteo|1 Ti|1 Tim|1 Tm
 2 Timoteo|2 Ti|2 Tim|2 Tm
 Tito|Tit|Tt
-Filemón|Flm|Filem
+Filemón|Flm|Filem|Flmn|Fmn
 Hebreos|He|Heb|Hb
 Santiago|Stg|Sant|St|Stgo
 1 Pedro|1 P|1 Pe|1 Ped

@@ -3,7 +3,7 @@ export default {
   books: `
 Gênesis|Gn|Gên|Génesis
 Êxodo|Êx
-Levítico|Lv|Lev
+Levítico|Lv|Lev|Levíticos
 Números|Nm|Núm
 Deuteronômio|Dt|Deut
 Josué|Js|Jos
@@ -11,8 +11,8 @@ Juízes|Jz
 Rute|Rt
 1 Samuel|1 Sm|1 Sam|1 Sa
 2 Samuel|2 Sm|2 Sam|2 Sa
-1 Reis|1 Rs|1 Re
-2 Reis|2 Rs|2 Re
+1 Reis|1 Rs|1 Re|1 R
+2 Reis|2 Rs|2 Re|2 R
 1 Crônicas|1 Cr|1 Crôn
 2 Crônicas|2 Cr|2 Crôn
 Esdras|Ed|Esd
@@ -22,7 +22,7 @@ Jó|Jó|Job
 Salmos|Sl|Salmo|Sal
 Provérbios|Pv|Pr|Prov
 Eclesiastes|Ec|Ecl|Coélet
-Cantares|Ct|Cânticos|Cântico dos Cânticos|Cantares de Salomão|Cântico de Salomão|Cant|Cânt
+Cantares|Ct|Cânticos|Cântico dos Cânticos|Cantares de Salomão|Cântico de Salomão|Cant|Cânt|Cânticos dos Cânticos
 Isaías|Is
 Jeremias|Jr|Jer
 Lamentações|Lm|Lam|Lamentações de Jeremias
@@ -57,7 +57,7 @@ Colossenses|Cl|Col
 1 Timóteo|1 Tm|1 Tim
 2 Timóteo|2 Tm|2 Tim
 Tito|Tt
-Filemom|Fm|Filemon|Flm
+Filemom|Fm|Filemon|Flm|Flmn
 Hebreus|Hb|Heb
 Tiago|Tg
 1 Pedro|1 Pe|1 Pd
@@ -66,7 +66,7 @@ Tiago|Tg
 2 João|2 Jo
 3 João|3 Jo
 Judas|Jd|Jud
-Apocalipse|Ap|Apoc`,
+Apocalipse|Ap|Apoc|Apc|Apocalipse de João|Apocalipse de São João`,
   outsideCanon: `
 Tobias|Tobit|Tob|Tb
 Judite|Jt|Jdt

@@ -22,28 +22,28 @@ Job|Job
 Mga Awit|Awit|Aw|Salmo|Mga Salmo
 Mga Kawikaan|Kaw|Kawikaan
 Mangangaral|Manga|Ang Mangangaral|Eclesiastes|Ecl
-Awit ni Solomon|Sol|Awit ng mga Awit|Ang Awit ng mga Awit|Ang Awit ni Solomon|Awit ni Salomon|Kantikulo
+Awit ni Solomon|Sol|Awit ng mga Awit|Ang Awit ng mga Awit|Ang Awit ni Solomon|Awit ni Salomon|Kantikulo|Aw ni S
 Isaias|Isa|Is
-Jeremias|Jer
+Jeremias|Jer|Heremias
 Mga Panaghoy|Panag|Panaghoy|Pan
-Ezekiel|Ezek|Ezequiel|Ez
+Ezekiel|Ezek|Ezequiel|Ez|Esekiel
 Daniel|Dan
 Oseas|Os|Hosea|Hoseas
 Joel|Joel
 Amos|Amos
 Obadias|Oba|Abdias
 Jonas|Jon
-Mikas|Mik|Miqueas
+Mikas|Mik|Miqueas|Micas
 Nahum|Nah
 Habacuc|Hab|Habakuk
-Zefanias|Zef|Sofonias
-Hagai|Hag|Ageo
+Zefanias|Zef|Sofonias|Sefanias
+Hagai|Hag|Ageo|Hageo
 Zacarias|Zac
 Malakias|Mal|Malaquias
 Mateo|Mat|Mt
-Marcos|Mar|Mc
-Lucas|Luc|Lc|Lu
-Juan|Juan|Jn
+Marcos|Mar|Mc|Markos
+Lucas|Luc|Lc|Lu|Lukas
+Juan|Juan|Jn|Ju
 Mga Gawa|Gawa|Gw|Mga Gawa ng mga Apostol
 Mga Taga-Roma|Roma|Taga-Roma|Ro
 1 Mga Taga-Corinto|1 Cor|1 Corinto|1 Taga-Corinto
@@ -51,7 +51,7 @@ Mga Taga-Roma|Roma|Taga-Roma|Ro
 Mga Taga-Galacia|Gal|Galacia|Taga-Galacia
 Mga Taga-Efeso|Efe|Efeso|Taga-Efeso|Ef
 Mga Taga-Filipos|Fil|Filipos|Taga-Filipos
-Mga Taga-Colosas|Col|Colosas|Taga-Colosas
+Mga Taga-Colosas|Col|Colosas|Taga-Colosas|Co
 1 Mga Taga-Tesalonica|1 Tes|1 Tesalonica|1 Taga-Tesalonica
 2 Mga Taga-Tesalonica|2 Tes|2 Tesalonica|2 Taga-Tesalonica
 1 Timoteo|1 Tim|1 Kay Timoteo
@@ -66,7 +66,7 @@ Santiago|Sant|San
 2 Juan|2 Juan|2 Jn
 3 Juan|3 Juan|3 Jn
 Judas|Jud
-Pahayag|Pah|Apocalipsis|Apoc`,
+Pahayag|Pah|Apocalipsis|Apoc|Apokalipsis|Rebelasyon|Pahayag kay Juan`,
   outsideCanon: `
 Tobit|Tobias
 Judith|Judit
