@@ -43,7 +43,7 @@ Malakias|Mal|Malaquias
 Mateo|Mat|Mt
 Marcos|Mar|Mc|Markos
 Lucas|Luc|Lc|Lu|Lukas
-Juan|Juan|Jn|Ju
+Juan|Juan|Jn
 Mga Gawa|Gawa|Gw|Mga Gawa ng mga Apostol
 Mga Taga-Roma|Roma|Taga-Roma|Ro
 1 Mga Taga-Corinto|1 Cor|1 Corinto|1 Taga-Corinto
