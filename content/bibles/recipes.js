@@ -32,6 +32,7 @@ const SPACE_AFTER_PUNCTUATION = [
   /(?<=[,;:!?]|\p{L}\p{L}\.)(?=[\p{L}(¿¡])/gu,
   ' ',
 ];
+const HYPHENS_AS_DASH = [/--/g, '—'];
 const SPACING = [
   NO_SPACE_BEFORE_PUNCTUATION,
   NO_SPACE_AFTER_BRACKET,
@@ -70,6 +71,8 @@ const markChineseNotes = (usfx) =>
 const CHINESE = {
   read: (draft, usfx) => readUsfx(draft, markChineseNotes(usfx)),
   separator: '',
+  // A note may have stood between two like stops.
+  tidy: [[/(?<=([。，]))\1/g, '']],
   mends: [
     resolvePlaceholders({joined: /^(?:并于上节|併於上節)$/}),
     liftPsalmTitle(/^（(.*?)）/),
@@ -124,7 +127,7 @@ export const RECIPES = {
   ylt: {
     read: readOsisJson,
     file: 'bibles/en/ylt.json',
-    tidy: [[/--/g, '—']],
+    tidy: [HYPHENS_AS_DASH],
     mends: [liftStanzaName(/^(\w+\.)/), liftPsalmTitle(YLT_TITLE)],
   },
   darby: {
@@ -165,7 +168,7 @@ export const RECIPES = {
   },
   alm1911: {
     read: readBookJson,
-    tidy: [[/\*/g, ''], ...SPACING],
+    tidy: [[/\*/g, ''], HYPHENS_AS_DASH, ...SPACING],
   },
   adb1905: {read: readOsisXml, tidy: SPACING},
   krv: {read: readBookJson, mends: [koreanPlaceholders]},
