@@ -113,48 +113,59 @@ export async function runSteps(
     const recipe = recipeHash(step);
     const fingerprintWith = (ids) =>
       sha256(JSON.stringify([recipe, built, ids.map(pinFor)]));
-    const isCurrent = async (fingerprint) =>
-      (await readIntactStamp(contentDir, step.id))?.fingerprint === fingerprint;
+    const stampIfCurrent = async (fingerprint) => {
+      const stamp = await readIntactStamp(contentDir, step.id);
+      return stamp?.fingerprint === fingerprint ? stamp : null;
+    };
 
     const wanted = [...(step.sources ?? []), ...(step.optionalSources ?? [])];
-    if (await isCurrent(fingerprintWith(wanted))) {
-      return {status: 'current', gaps: []};
+    const complete = await stampIfCurrent(fingerprintWith(wanted));
+    if (complete) {
+      return {status: 'current', gaps: [], stamp: complete};
     }
     const {located, gaps} = await gatherSources(step, locate);
     const fingerprint = fingerprintWith(Object.keys(located));
+    const build = (outDir) =>
+      runInWorker({
+        builder: String(step.builder),
+        options: step.options,
+        built: Object.keys(built),
+        located,
+        contentDir,
+        outDir,
+      });
     return inFreeWorker(async () => {
       // Asked this late, another build's work is not done twice.
-      if (await isCurrent(fingerprint)) {
-        return {status: 'current', gaps};
+      const current = await stampIfCurrent(fingerprint);
+      if (current) {
+        return {status: 'current', gaps, stamp: current};
       }
       report(step, 'building');
-      await replaceOutputs({contentDir, step, fingerprint}, (outDir) =>
-        runInWorker({
-          builder: String(step.builder),
-          options: step.options,
-          built: Object.keys(built),
-          located,
-          contentDir,
-          outDir,
-        }),
+      const stamp = await replaceOutputs(
+        {contentDir, step, fingerprint},
+        build,
       );
-      return {status: 'built', gaps};
+      return {status: 'built', gaps, stamp};
     });
   }
 
   const stampAfter = memoize(async (id) => {
     const step = stepsById.get(id);
-    const {status, gaps} = await bringUpToDate(step).catch((error) => ({
-      status: 'missing',
-      gaps: [reasonFor(error)],
-    }));
+    const {status, gaps, stamp} = await bringUpToDate(step).catch(
+      async (error) => ({
+        status: 'missing',
+        gaps: [reasonFor(error)],
+        // Files from an earlier build still serve the steps that depend on them.
+        stamp: await readIntactStamp(contentDir, id),
+      }),
+    );
     const reason = gaps.join('; ') || undefined;
     if (reason) {
       missing.push({step: id, reason, usable: status !== 'missing'});
     }
     done += 1;
     report(step, status, reason);
-    return readIntactStamp(contentDir, id);
+    return stamp;
   });
 
   await clearAbandonedStaging(contentDir);
