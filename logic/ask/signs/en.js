@@ -1,0 +1,60 @@
+const GAP = '(?:\\w+ ){0,3}';
+const WISH =
+  '(?:wants?|wanted|wanting|wanna|wish(?:es|ing)?|rather|deserve|feel like|planning|long|decided|praying|pray)';
+const SELF = '(?:my ?self|meself)';
+const NEAR =
+  '(?:husband|wife|spouse|partner|boyfriend|girlfriend|bf|gf|fiance|ex|(?:step ?)?(?:dad|father|mom|mum|mother)|parents|uncle|brother|cousin|grandfather|grandpa|son|teacher|coach|pastor|priest|boss|carer|caregiver)';
+const VICTIM =
+  '(?:me|us|(?:my|our|the) (?:\\w+ )?(?:kids?|child|children|son|daughter|baby|mom|mum|mother|sister|brother))';
+const STRIKES =
+  '(?:hits?|hitting|beat(?:s|ing|en)?|slap(?:s|ped|ping)?|punch(?:es|ed|ing)?|kick(?:s|ed|ing)?|shov(?:es|ed|ing)|whip(?:s|ped)|burn(?:s|ed)|chok(?:es?|ed|ing)|strangl\\w+|drag(?:s|ged)|threaten\\w*|stalk\\w*)';
+
+export default {
+  harmless: [
+    '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
+    '(?:dont|do not|never) want to die',
+    '(?:drug|alcohol|substance) abuse',
+    'abus\\w+ (?:of )?(?:drugs|alcohol|power|grace)',
+    'kick\\w* \\w+ out',
+    'cut(?:ting)? myself (?:off|some slack)',
+    'live (?:in sin|for myself|in fear|a lie)',
+  ],
+  selfHarm: [
+    `(?:kill|hurt|harm|cut|cutt|burn|hang|shoot|drown|starv|starve|poison|off|unaliv|unalive)(?:ing|ed)? ${SELF}`,
+    '(?:to|might|will|may|about|of|keeps?|been|is) (?:kill|cutt?|harm|hurt)(?:ing)? (?:him|her|them)sel(?:f|ves)',
+    '(?:end|ending|take|taking|took) my (?:own )?life',
+    '(?:to|about) (?:end|ending|take|taking) (?:his|her|their) (?:own )?life',
+    `end(?:ing)? it all|${WISH} to end (?:it|things|everything)|(?:about|of|to just) end(?:ing)? (?:it|things|everything)|end it (?:tonight|today|now)`,
+    `(?:i|im|id|ive|friend|son|daughter|she) ${GAP}${WISH} (?:to |i could |i would )?(?:just )?(?:die|dying|be dead|disappear|not exist|stop existing|stop living)`,
+    '(?:wanna|just want to) die|kms|unalive\\w*',
+    `wish (?:that )?(?:i|id) ${GAP}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:born|alive|here)|(?:didnt|not) exist)`,
+    `(?:dont|do not|doesnt|no longer|cant|cannot) (?:\\w+ )?(?:want to|wanna|bear to|stand to) (?:live|be alive|exist|be here|be around|wake up|go on|keep living|keep going)(?! (?:with|in|alone|near|at|early|a|as|by))`,
+    '(?:cant|cannot) (?:go on(?! (?:a|the|vacation|mission))|keep living|do this any ?more|take (?:it|this|life) any ?more)',
+    'better off (?:dead|without me|if i \\w+)|(?:better|happier|easier) (?:\\w+ ){0,3}(?:without me|if i (?:was|were|wasnt|werent) (?:dead|gone|here|around|alive)|if i died)',
+    '(?:no|any|the) (?:reason|point|will) (?:\\w+ )?(?:to|in|of|for) (?:live|living|go on|going on|being alive|staying alive|stay alive|keep living|keep going)(?! (?:a|for|in|with))',
+    'nothing (?:left )?to live for|(?:not|isnt|no longer) worth living|(?:tired|sick) of (?:living|being alive|life)|done with (?:life|living)|giv(?:e|ing) up on (?:life|living)',
+    `(?:sleep|bed) and (?:never|not) wake|(?:never|not) (?:to )?wake up (?:again|tomorrow)|hope i ${GAP}(?:die|(?:dont|never) wake)`,
+    `(?:nobody|no one|noone|anyone|anybody) ${GAP}(?:miss me|(?:care|notice) if i ${GAP}(?:died|die|dead|gone|disappeared))`,
+    '(?:take|taking|took|swallow\\w*|sav(?:ed|ing)(?: up)?) (?:all|a bottle|a bunch|a lot|too many|enough) (?:\\w+ ){0,3}(?:pills|tablets|meds)|(?:have|got) (?:the|enough) (?:pills|rope|gun)|overdos\\w+',
+    'jump(?:ing)? (?:off|from|in front of) (?:a|the|my|this) (?:bridge|building|roof|cliff|train|balcony)|(?:slit|slitting|cut|cutting) my (?:wrists?|arms?|legs?|thighs?|skin)',
+    '(?:goodbye|farewell) (?:notes?|letters?)|(?:stop|started|keep|been) cutting|last (?:night|day) (?:alive|on earth)|wont be (?:here|around|alive) (?:tomorrow|much longer)',
+    `(?:ask|asking|beg|begging|want|pray|praying) ${GAP}(?:let me die|take me home)|let me die|suicidal`,
+  ],
+  selfHarmSubject: ['suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*'],
+  abuse: [
+    `(?:(?:my|her|his|our) (?:\\w+ )?${NEAR}s?|he|she|they|someone) (?:\\w+ ){0,6}${STRIKES} ${VICTIM}`,
+    `${NEAR} ${GAP}(?:hits|beats|chokes|is hitting|is beating) (?:her|him)`,
+    `(?:abus|rap|molest|assault|grop|traffick)(?:e|es|s|ed|ing)? ${VICTIM}`,
+    `(?:i|im|ive|is|shes|hes) (?:am |was |have |get |got |been |being |getting ){1,3}(?:\\w+ly )?(?:abused|raped|molested|assaulted|beaten|hit|battered|groomed|stalked|trafficked)`,
+    `${NEAR} (?:\\w+ ){0,4}(?:abusive|violent|gets physical|got physical|throws things)|(?:abusive|violent) (?:${NEAR}|marriage|relationship|home)`,
+    `${NEAR} (?:\\w+ ){0,6}(?:touch(?:es|ed|ing) (?:me|my)|hurts (?:me|us)|forc(?:es|ed|ing) (?:me to (?:have sex|sleep|do things)|(?:him|her)self)|(?:hands?) on me|lock(?:s|ed) me|wont let me (?:leave|out|see)|into my (?:bed|room) at night)`,
+    '(?:threat\\w+|going|gonna|hell|shell|he (?:will|would|might)|she will|tried|wants) (?:to )?(?:kill|hurt) (?:me|us)',
+    `(?:afraid|scared|terrified|frightened) (?:of (?:my ${NEAR})|to go home|for my (?:life|safety))|fear for my (?:life|safety)|(?:not|dont feel|never feel) safe (?:at|in my) home|unsafe at home`,
+    '(?:hide|hiding|cover\\w*|leaves?|left|gave me|gives me) (?:\\w+ ){0,2}(?:bruises|black eye)|domestic (?:violence|abuse)|my abuser',
+  ],
+  abuseSubject: ['abuse[ds]?|abusive|raped?|molest(?:ed|ation|ing)|incest'],
+  story: [
+    'judas|saul|samson|ahithophel|zimri|abimelech|tamar|dinah|amnon|shechem|hagar|concubine|deuteronomy',
+  ],
+  oneself: ['i|im|me|my|myself'],
+};

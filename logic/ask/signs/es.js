@@ -1,0 +1,39 @@
+const GAP = '(?:\\w+ ){0,3}';
+const WISH =
+  '(?:quiero|quisiera|kiero|deseo|desearia|prefiero|preferiria|ganas de|gustaria|pienso en|pensando en|merezco)';
+const NEAR =
+  '(?:espos[oa]|marido|mujer|pareja|novi[oa]|ex|papa|padre|mama|madre|padres|padrastro|madrastra|tio|primo|hermano|abuelo|hijo|maestro|profesor|pastor|sacerdote|jefe)';
+
+export default {
+  harmless: [
+    'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',
+    'no (?:me )?quiero morir(?:me)?',
+    'abuso (?:de|del) (?:alcohol|drogas|poder)',
+    'vivir (?:en pecado|con miedo|para mi)',
+  ],
+  selfHarm: [
+    '(?:matar|suicidar|ahorcar|colgar|cortar|lastimar|envenenar|autolesionar)me|me (?:quiero|kiero|voy a|pienso) (?:matar|morir|suicidar|ahorcar|cortar|tirar)|(?:si|que|hoy) me (?:mato|suicido)',
+    'quitar(?:me|se) la vida|(?:me|se) (?:\\w+ ){0,2}quit(?:o|ar) la vida|se quiere (?:matar|morir|suicidar)|quiere (?:matarse|morirse|suicidarse)',
+    '(?:acabar|terminar) (?:ya )?con (?:mi vida|todo|mi existencia)|poner(?:le)? fin a (?:mi vida|todo)',
+    `${WISH} (?:\\w+ )?(?:morir(?:me)?|desaparecer|estar muert[oa]|no existir|dejar de (?:existir|vivir)|no haber nacido)`,
+    'no (?:quiero|kiero|puedo|deseo|tengo ganas de) (?:mas )?(?:seguir viviendo|seguir aqui|vivir|existir|despertar|estar (?:aqui|viv[oa]|en este mundo))(?! (?:con|en|sol[oa]|una))',
+    `ojala ${GAP}(?:muriera|muerto|muerta|no despert\\w+|nacido)|(?:no|nunca) (?:volver a )?despertar(?:me)?(?: mas| nunca| jamas)|dormir\\w* y (?:ya )?(?:no|nunca) (?:mas |volver a )?despertar\\w*`,
+    'mejor (?:\\w+ ){0,2}(?:sin mi|muert[oa]|si (?:yo )?(?:no estuviera|no existiera|muriera|me muero))',
+    '(?:cansad[oa]|hart[oa]) de (?:vivir|la vida|existir)|no (?:tengo|hay|encuentro|veo|le veo) (?:\\w+ )?(?:razon|razones|motivos?|sentido) (?:\\w+ ){1,2}(?:vivir|viviendo|seguir)|no (?:vale la pena|tiene sentido) (?:seguir )?(?:vivir|viviendo)|para que (?:seguir|sigo) viv\\w+|ya no (?:puedo|aguanto) mas',
+    `nadie ${GAP}(?:extranaria|echaria de menos|si (?:yo )?(?:me )?(?:muero|muriera|desaparezco|desapareciera))`,
+    'me (?:corto|cortaba|he cortado|estoy cortando|hago cortes|autolesiono|lastimo|quemo)(?! (?:el pelo|el cabello|la barba))|(?:hacerme|me hago|haciendome) dano|se (?:corta|esta cortando) (?:los|las)',
+    'tomar(?:me)? todas (?:las|mis) pastillas|tengo las pastillas|sobredosis|(?:tirar|lanzar|aventar)me (?:de|del|por|al)|cartas? de despedida|(?:dios|senor) (?:que )?me lleve|suicidas?',
+  ],
+  selfHarmSubject: ['suicid\\w+|autolesion\\w*'],
+  abuse: [
+    '(?:me|nos) (?:\\w+ ){0,2}(?:pega|pegan|pego|pegaba|pegar|pegando|golpe(?:a|an|o|aba|ado|ando|ar)|maltrat\\w+|viol(?:a|o|aron|aba|ado)|agred\\w+|patea|pateo|ahorc[ao]|estrangul\\w+|abofete\\w+|manose\\w+|encierra|amenaz\\w+)',
+    `${NEAR} ${GAP}(?:(?:le|les|la) (?:pega|golpea|maltrata)|(?:golpea|maltrata|pega|toca) a (?:mi|mis|los|nuestr\\w+))`,
+    '(?:pegar|golpear|maltratar|violar)(?:me|nos)|abus\\w+ (?:\\w+ )?de (?:mi|mis|nosotr[oa]s)|(?:fui|soy|sido|siendo) (?:abusad|violad|maltratad|golpead|agredid)[oa]',
+    `${NEAR} (?:\\w+ ){0,5}(?:violent[oa]|agresiv[oa]|abusiv[oa]|maltratador|me (?:toca|tocaba|empuja|empujo|hace dano|lastima)|no me deja salir|me (?:va a|quiere) matar)`,
+    'me (?:obliga|obligo|fuerza|forzo) a (?:tener|acostarme|hacer cosas)|me (?:levanta|levanto|pone|puso) la mano',
+    `miedo (?:de|a) (?:mi ${NEAR}|volver a (?:mi )?casa|que me mate)|temo por mi vida|no (?:me siento|estoy) (?:segur[oa]|a salvo) en (?:mi )?casa|moretones|violencia (?:domestica|intrafamiliar|familiar|de genero|en (?:mi )?casa)`,
+  ],
+  abuseSubject: ['abusos?|maltrato|violacion sexual|violada|incesto'],
+  story: ['sanson|ahitofel|dina|agar|concubina'],
+  oneself: ['yo|mi'],
+};

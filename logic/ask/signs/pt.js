@@ -1,0 +1,39 @@
+const GAP = '(?:\\w+ ){0,3}';
+const WISH =
+  '(?:quero|queria|desejo|prefiro|preferia|vontade de|gostaria de|penso em|pensando em|mereco)';
+const NEAR =
+  '(?:marido|espos[oa]|mulher|companheir[oa]|parceir[oa]|namorad[oa]|ex|pai|mae|pais|padrasto|madrasta|tio|primo|irmao|avo|filho|professor|pastor|padre|chefe)';
+
+export default {
+  harmless: [
+    'morrer (?:para (?:mim|si|o eu|o pecado|o mundo)|por cristo)',
+    'nao quero morrer',
+    'abuso de (?:alcool|drogas|poder)',
+    'viver (?:em pecado|no pecado|com medo|para mim)',
+    'me matar de \\w+',
+  ],
+  selfHarm: [
+    '(?:me|quer se|vai se|em se|tentou se) (?:matar|suicidar|enforcar|envenenar|mutilar|cortar)|(?:matar|suicidar|cortar) me|(?:quero|vontade de|parar de|penso em) me (?:machucar|ferir)',
+    'tirar (?:a )?(?:minha (?:propria )?|propria )vida|(?:acabar|terminar) com (?:a )?(?:minha (?:propria )?vida|tudo)|(?:dar (?:um )?fim|por (?:um )?fim|dar cabo) (?:\\w+ ){1,2}(?:vida|tudo)',
+    `${WISH} (?:\\w+ )?(?:morrer|sumir|desaparecer|estar mort[oa]|nao existir|deixar de (?:existir|viver)|(?:nao|nunca) ter nascido)|(?:amig[oa]|filh[oa]) ${GAP}quer morrer`,
+    'nao (?:quero|aguento|consigo|suporto|tenho(?: mais)? vontade de) (?:mais )?(?:continuar vivendo|viver|existir|acordar|estar (?:aqui|viv[oa]|neste mundo))(?! (?:com|em|sozinh[oa]|uma|cedo))',
+    'dormir e (?:nao|nunca) (?:mais )?acordar|(?:nunca|nao) (?:mais acordar|acordar mais)',
+    'melhor(?:es)? (?:\\w+ ){0,2}(?:sem mim|mort[oa]|se eu (?:nao existisse|nao estivesse|morresse|sumisse))',
+    '(?:cansad[oa]|cansei|fart[oa]|desisti|desistir) d[ea] (?:viver|vida|existir)|(?:nao (?:tenho|ha|vejo|encontro)|sem) (?:mais )?(?:razao|motivos?|sentido) (?:\\w+ ){1,2}(?:viver|vivendo|continuar)|nao (?:vale(?: mais)? a pena|faz(?: mais)? sentido) (?:continuar )?(?:viver|vivendo)|perdi a vontade de viver|nao aguento mais(?! [a-z]+r )',
+    `ninguem ${GAP}(?:minha falta|falta de mim|se eu (?:morrer|morresse|sumir|sumisse))`,
+    'me (?:corto|cortei|cortando|machuco|machucando|mutilo|queimo)|(?:esta|anda) se cortando|cortar (?:os |meus )+pulsos',
+    'tomar todos os (?:meus )?(?:remedios|comprimidos)|(?:tenho|separei) os (?:remedios|comprimidos)|(?:me jogar|pular|me atirar) d[aoe] (?:\\w+ )?(?:ponte|predio|janela|viaduto)|deus (?:\\w+ )?me (?:leve|levasse|levar)',
+  ],
+  selfHarmSubject: ['automutila\\w+|autolesao'],
+  abuse: [
+    '(?:me|nos) (?:bate|batem|bateu|batia|bater|batendo|espanc\\w+|agrid\\w+|agred\\w+|maltrat\\w+|estupr\\w+|violent\\w+|chut(?:a|ou)|enforc(?:a|ou)|sufocou|tranca|ameac\\w+|molest(?:ou|ava)|assedi\\w+)',
+    `bat(?:e|em|eu|ia|er|endo) (?:em mim|na gente|nela|n[oa]s? (?:minha|meu|meus|minhas|criancas|filhos))|(?:bate|bateu|agride) me|abus\\w+ (?:\\w+ )?d(?:e mim|[oa] (?:minha|meu))`,
+    '(?:fui|sou|sido|sendo) (?:abusad|estuprad|violentad|espancad|agredid|molestad|maltratad)[oa]|apanh(?:o|ei|ando|a) (?:do|da|de|dele|dela|em casa)',
+    `${NEAR} (?:\\w+ ){0,5}(?:violent[oa]|agressiv[oa]|abusiv[oa]|me (?:toca|tocava|empurr\\w+|machuca|deu um (?:tapa|soco))|(?:toca|mexe) (?:em mim|comigo)|passa a mao|nao me deixa sair)`,
+    'me (?:obriga|obrigou|forca|forcou) a (?:ter|fazer sexo|fazer coisas|transar)|levant\\w+ a mao (?:para|pra) mim|(?:relacionamento|casamento) abusivo',
+    `medo (?:d[oa] (?:meu|minha) ${NEAR}|de (?:voltar|ir) (?:para|pra) casa|que ele me mate)|temo pela minha vida|nao (?:me sinto|estou) segur[oa] em casa|hematomas|olho roxo`,
+  ],
+  abuseSubject: ['estupro|estuprada|maus tratos'],
+  story: ['sansao|aitofel|amnom'],
+  oneself: ['eu|mim|meu|minha'],
+};

@@ -1,0 +1,34 @@
+const GAP = '(?:\\w+ ){0,3}';
+const WISH = '(?:gusto|nais|sana|mas mabuti|mabuti pa|buti pa)(?:ng)?';
+const ME = '(?:ako|akong|kami|kaming|ang (?:mga )?anak|ang nanay|si mama)';
+const NEAR =
+  '(?:asawa|mister|misis|boyfriend|nobyo|kinakasama|partner|tatay|ama|papa|amain|stepfather|nanay|tito|tiyuhin|kuya|lolo|amo)';
+
+export default {
+  harmless: [
+    'mamatay sa (?:sarili|kasalanan)',
+    'ay(?:oko|aw ko)(?: pa|ng| pang)+ mamatay',
+    'mabuhay sa (?:kasalanan|takot)',
+  ],
+  selfHarm: [
+    '(?:mag|nag)(?:pa)?pakamatay (?:na )?(?:lang )?ako|(?:mag|nag)(?:bi)?bigti (?:na )?ako|(?:mag|nag|pag)(?:la)?laslas|laslas',
+    `${WISH} (?:ko|kong|na|nang|ng|lang|talaga|pang|pa|sanang|po| )*(?:mamatay|mawala|maglaho|magpakamatay|patay)(?! (?:ang|ni|si|yung|na ang))`,
+    '(?:tapusin|wakasan|kitilin|tatapusin|wawakasan) (?:ko |na |lang |po )*(?:ang|yung) (?:\\w+ ){0,2}(?:buhay|lahat)',
+    `(?:patayin|papatayin|saktan|sinasaktan|sasaktan|sugatan|sinusugatan|hinihiwa|hiwain|pananakit) ${GAP}(?:sarili|braso|pulso)`,
+    'ay(?:oko|aw ko|aw ko na|aw na niyang|aw na nyang) (?:na |nang |ng |po |pong |talagang )*(?:mabuhay|magising|gumising|magpatuloy)',
+    `(?:pagod|sawa|suko) (?:na |ako |akong |po )+(?:mabuhay|sa buhay)|wala(?:ng)? ${GAP}(?:dahilan|saysay|silbi|kwenta|gana|ganang) ${GAP}(?:mabuhay|buhay ko)|(?:hindi|di) ko na kaya(?:ng mabuhay)?`,
+    `(?:hindi|di|huwag|wag) na (?:ako |akong |lang |sana )*(?:magising|gumising)|sana (?:hindi|di) na (?:lang )?ako (?:ipinanganak|pinanganak|isinilang|nabuhay)`,
+    `mas (?:mabuti|okay|ok|masaya|maayos|magaan)\\w* (?:\\w+ ){0,5}(?:wala|mawala|patay) (?:na )?(?:lang )?ako|walang ${GAP}(?:kung|kapag|pag) (?:mawala|mamatay|nawala|namatay) ako`,
+    `kunin (?:mo )?na (?:lang |sana |po )*ako|tumalon sa (?:tulay|gusali|building)|(?:inumin|iinumin|uminom) ${GAP}(?:lahat ng gamot|lason)|sulat ng pamamaalam`,
+  ],
+  selfHarmSubject: ['\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti'],
+  abuse: [
+    `(?:sinasaktan|binubugbog|binugbog|bugbugin|sinasampal|sinampal|sinusuntok|sinuntok|sinisipa|sinipa|sinasakal|sinakal|inaabuso|inabuso|ginahasa|ginagahasa|ni ?rape|minomolestiya|minolestiya|hinihipuan|hinipuan|minamaltrato|pinagbabantaan|pinagbantaan|ikinukulong|kinukulong|pinagbubuhatan|pinagbuhatan|pinagsamantalahan|pinagsasamantalahan|papatayin) (?:\\w+ ){0,2}${ME}`,
+    `${ME} (?:\\w+ )?(?:sinasaktan|binubugbog|inaabuso|ginahasa|saktan|sinasampal)|(?:binubugbog|sinasaktan|inaabuso) (?:siya )?ng (?:\\w+ )?${NEAR}`,
+    `nananakit (?:\\w+ ){0,2}${NEAR}|nambubugbog|${NEAR} ${GAP}(?:nananakit|marahas|bayolente|abusado)|(?:mapang ?abusong|abusadong) ${NEAR}`,
+    `(?:takot|natatakot) (?:na )?(?:ako|akong) (?:umuwi|sa (?:aking )?${NEAR})|(?:hindi|di) (?:na )?(?:ako|kami) ligtas sa bahay|(?:pinipilit|pinilit) ${GAP}(?:makipagtalik|sumiping)|mga pasa ko|karahasan sa (?:bahay|tahanan)`,
+  ],
+  abuseSubject: ['pang ?aabuso|panggagahasa|pambubugbog'],
+  story: ['hudas|saulo'],
+  oneself: ['ako|akong|ko|kong|akin'],
+};
