@@ -175,3 +175,9 @@ export const DEFAULT_TRANSLATION_IDS = {
 const byId = new Map(TRANSLATIONS.map((entry) => [entry.id, entry]));
 
 export const findTranslation = (id) => byId.get(id);
+
+/** The Chinese Bible in that script. Other translations have only one. */
+export const inScript = (id, script) =>
+  byId.get(id).language === 'zh'
+    ? TRANSLATIONS.find((entry) => entry.script === script).id
+    : id;

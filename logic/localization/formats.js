@@ -1,0 +1,23 @@
+import moment from 'moment';
+import 'moment/locale/es.js';
+import 'moment/locale/fil.js';
+import 'moment/locale/ko.js';
+import 'moment/locale/pt-br.js';
+import 'moment/locale/zh-cn.js';
+import 'moment/locale/zh-tw.js';
+
+// Loading a locale makes it moment's default.
+moment.locale('en');
+
+const TAGS = {pt: 'pt-BR', tl: 'fil', 'zh-Hans': 'zh-CN', 'zh-Hant': 'zh-TW'};
+const tagOf = (locale) => TAGS[locale] ?? locale;
+
+/** A moment that prints in the locale: `.format('LL')`, `.format('LT')`. */
+export const localMoment = (value, locale) =>
+  moment(value).locale(tagOf(locale));
+
+export const formatNumber = (value, locale) =>
+  value.toLocaleString(tagOf(locale), {maximumFractionDigits: 1});
+
+export const formatMegabytes = (bytes, locale) =>
+  `${formatNumber(bytes / 1_000_000, locale)} MB`;
