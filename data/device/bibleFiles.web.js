@@ -1,0 +1,45 @@
+import axios from 'axios';
+
+import {AppError} from '../../logic/AppError';
+import {callWorker, startWorker} from './browser/storageWorker';
+import {openDatabase} from './sqlite';
+
+const BIBLE_FILE = /\.bible$/;
+
+export const listBibleFiles = async () =>
+  (await callWorker('list')).filter((name) => BIBLE_FILE.test(name));
+
+export const openBibleFile = (name) => openDatabase(name, {readOnly: true});
+
+export const removeBibleFile = (name) => callWorker('remove', name);
+
+async function sha256Of(bytes) {
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join(
+    '',
+  );
+}
+
+async function fetchBytes({url, sizeBytes, signal, onProgress}) {
+  try {
+    const {data} = await axios.get(url, {
+      responseType: 'arraybuffer',
+      signal,
+      onDownloadProgress: ({loaded}) => onProgress(loaded / sizeBytes),
+    });
+    return data;
+  } catch (error) {
+    throw new AppError(error.response ? 'download_failed' : 'offline');
+  }
+}
+
+export async function downloadBibleFile(name, download) {
+  await startWorker();
+  // Asks the browser not to evict the files; some answer only after a prompt.
+  navigator.storage.persist();
+  const bytes = await fetchBytes(download);
+  if ((await sha256Of(bytes)) !== download.sha256) {
+    throw new AppError('download_damaged');
+  }
+  await callWorker('store', name, bytes);
+}

@@ -1,0 +1,66 @@
+import NetInfo from '@react-native-community/netinfo';
+import {createAction, createSlice} from '@reduxjs/toolkit';
+import {AppState} from 'react-native';
+import {eventChannel} from 'redux-saga';
+import {put, takeEvery} from 'redux-saga/effects';
+
+import {watchStorageAccess} from '../device/storageAccess';
+
+export const foregrounded = createAction('appStatus/foregrounded');
+export const reconnected = createAction('appStatus/reconnected');
+
+const slice = createSlice({
+  name: 'appStatus',
+  initialState: {storageProblem: null, toast: null},
+  reducers: {
+    storageProblemFound(state, {payload}) {
+      state.storageProblem = payload;
+    },
+    /** The payload is the key of a string. */
+    toastShown(state, {payload}) {
+      state.toast = {key: payload};
+    },
+    toastDismissed(state) {
+      state.toast = null;
+    },
+  },
+  selectors: {
+    selectStorageProblem: (state) => state.storageProblem,
+    selectToast: (state) => state.toast,
+  },
+});
+
+export const {toastShown, toastDismissed} = slice.actions;
+export const {selectStorageProblem, selectToast} = slice.selectors;
+
+// By default NetInfo pings a Google address to test the connection.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+const deviceEvents = () =>
+  eventChannel((emit) => {
+    let wasConnected = true;
+    const stopNetwork = NetInfo.addEventListener(({isConnected}) => {
+      if (isConnected && !wasConnected) {
+        emit(reconnected());
+      }
+      wasConnected = isConnected !== false;
+    });
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        emit(foregrounded());
+      }
+    });
+    watchStorageAccess((code) => emit(slice.actions.storageProblemFound(code)));
+    return () => {
+      stopNetwork();
+      appState?.remove();
+    };
+  });
+
+function* saga() {
+  yield takeEvery(deviceEvents(), function* forward(action) {
+    yield put(action);
+  });
+}
+
+export default {slice, saga};
