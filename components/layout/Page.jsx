@@ -1,0 +1,47 @@
+import {HeaderHeightContext} from '@react-navigation/elements';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {SPACING, column} from '../../styles/metrics';
+
+/** A screen's body. Set `scrolls={false}` when it holds a list of its own. */
+export default function Page(props) {
+  const {children, footer, scrolls = true, scrollRef, testID} = props;
+  const {colors} = useTheme();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      role="main"
+      style={[styles.fill, {backgroundColor: colors.page}]}
+      testID={testID}>
+      {scrolls ? (
+        <ScrollView
+          contentContainerStyle={pageContent}
+          keyboardShouldPersistTaps="handled"
+          ref={scrollRef}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The content style of a page, for a list that scrolls by itself. */
+export const pageContent = {
+  ...column,
+  gap: SPACING,
+  padding: SPACING,
+  paddingBottom: SPACING * 2,
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  footer: {...column, gap: SPACING, padding: SPACING},
+});

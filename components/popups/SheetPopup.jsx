@@ -1,0 +1,98 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {Text, useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {RADIUS, SPACING, column} from '../../styles/metrics';
+import IconAction from '../buttons/IconAction';
+import useStrings from '../hooks/useStrings';
+
+const ANIMATION_MS = 180;
+
+/**
+ * A sheet from the bottom edge. Open the next sheet from `onHidden`: iOS shows
+ * one at a time. An `inline` sheet leaves the screen behind it usable.
+ */
+export default function SheetPopup(props) {
+  const {
+    children,
+    inline,
+    onClose,
+    onHeight,
+    onHidden,
+    testID,
+    title,
+    visible,
+  } = props;
+  const {colors} = useTheme();
+  const {t} = useStrings();
+  const {bottom} = useSafeAreaInsets();
+  const surface = {
+    backgroundColor: colors.card,
+    boxShadow: `0 -2px 12px ${colors.shadow}`,
+    maxHeight: inline ? '60%' : '88%',
+    paddingBottom: inline ? 0 : bottom,
+  };
+
+  return (
+    <Modal
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      aria-label={inline ? undefined : title}
+      avoidKeyboard
+      backdropOpacity={0.45}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      coverScreen={!inline}
+      hasBackdrop={!inline}
+      isVisible={visible}
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      onModalHide={onHidden}
+      style={styles.modal}>
+      <View
+        onLayout={
+          onHeight && (({nativeEvent}) => onHeight(nativeEvent.layout.height))
+        }
+        style={[styles.sheet, surface]}
+        testID={testID}>
+        <View style={styles.head}>
+          <Text
+            aria-level={2}
+            role="heading"
+            style={styles.title}
+            variant="titleMedium">
+            {title}
+          </Text>
+          <IconAction
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          contentContainerStyle={styles.body}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {gap: SPACING, padding: SPACING * 1.5, paddingTop: 2},
+  head: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    padding: SPACING / 2,
+    paddingLeft: SPACING * 1.5,
+  },
+  modal: {justifyContent: 'flex-end', margin: 0},
+  sheet: {
+    ...column,
+    borderTopLeftRadius: RADIUS * 1.5,
+    borderTopRightRadius: RADIUS * 1.5,
+  },
+  title: {flex: 1, fontWeight: '700'},
+});

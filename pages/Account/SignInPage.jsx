@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import useStrings from '../../components/hooks/useStrings';
+import ChoiceChips from '../../components/inputs/ChoiceChips';
+import EmailField from '../../components/inputs/EmailField';
+import PasswordField from '../../components/inputs/PasswordField';
+import SchemaForm from '../../components/inputs/SchemaForm';
+import Page from '../../components/layout/Page';
+import SurfaceCard from '../../components/layout/SurfaceCard';
+import NoticeBanner from '../../components/states/NoticeBanner';
+import Caption from '../../components/text/Caption';
+import {postSignIn, postSignUp} from '../../data/api/accounts';
+import {
+  openSession,
+  selectIsExpired,
+  selectUser,
+} from '../../data/store/session';
+import {signInSchema, signUpSchema} from '../../logic/api/accounts';
+
+const pageId = 'signInPage';
+
+const MODES = {
+  signIn: {post: postSignIn, schema: signInSchema},
+  signUp: {post: postSignUp, schema: signUpSchema},
+};
+
+export default function SignInPage(props) {
+  const {navigation} = props;
+  const dispatch = useDispatch();
+  const {t} = useStrings();
+  const user = useSelector(selectUser);
+  const isExpired = useSelector(selectIsExpired);
+  const [mode, setMode] = useState('signIn');
+
+  async function submit(form) {
+    await dispatch(openSession(await MODES[mode].post(form)));
+    navigation.goBack();
+  }
+
+  return (
+    <Page testID={pageId}>
+      {isExpired && <NoticeBanner message={t(`${pageId}.expired`)} />}
+      <ChoiceChips
+        label={t(`${pageId}.title`)}
+        onChange={setMode}
+        options={Object.keys(MODES).map((value) => ({
+          value,
+          label: t(`${pageId}.modes.${value}`),
+        }))}
+        value={mode}
+      />
+      <SurfaceCard>
+        <SchemaForm
+          fieldOf={{email_taken: 'email', password_too_common: 'password'}}
+          initialValues={{email: user?.email ?? '', password: ''}}
+          onSubmit={submit}
+          schema={MODES[mode].schema}
+          submitLabel={t(`${pageId}.${mode}`)}>
+          {(form) => (
+            <>
+              <EmailField />
+              <PasswordField
+                isNew={mode === 'signUp'}
+                label={t(`${pageId}.password`)}
+                name="password"
+                onSubmitEditing={form.submitForm}
+              />
+            </>
+          )}
+        </SchemaForm>
+      </SurfaceCard>
+      <Caption>{t('onboardingPage.accountHint')}</Caption>
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import {memo} from 'react';
+import {Pressable, StyleSheet, Text} from 'react-native';
+
+import {rangeOfVerses} from '../../logic/bible/selection';
+import {formatReference} from '../../logic/references/format';
+import {SPACING} from '../../styles/metrics';
+
+function markedText({matches, text}, style) {
+  const pieces = [];
+  let position = 0;
+  for (const [start, end] of matches) {
+    pieces.push(
+      text.slice(position, start),
+      <Text key={start} style={style} testID="searchPage.match">
+        {text.slice(start, end)}
+      </Text>,
+    );
+    position = end;
+  }
+  return [...pieces, text.slice(position)];
+}
+
+/** Drawn anew at each keystroke, so it takes its `look` ready-made. */
+function ResultRow(props) {
+  const {look, onOpen, result} = props;
+  const range = rangeOfVerses(result, [result]);
+
+  return (
+    <Pressable
+      onPress={() => onOpen(range)}
+      role="button"
+      style={({pressed}) => [styles.row, look.row, pressed && look.pressed]}
+      testID="searchPage.result">
+      <Text style={look.reference}>
+        {formatReference([range], look.locale)}
+      </Text>
+      <Text lang={look.textLocale} style={look.text}>
+        {markedText(result, look.match)}
+      </Text>
+    </Pressable>
+  );
+}
+
+export default memo(ResultRow);
+
+const styles = StyleSheet.create({
+  row: {borderRadius: SPACING, gap: 2, padding: SPACING * 1.2},
+});

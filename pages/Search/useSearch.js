@@ -1,0 +1,79 @@
+import {useCallback, useRef, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import useLoad from '../../components/hooks/useLoad';
+import {selectInstalled} from '../../data/store/downloads';
+import {searchScripture} from '../../data/store/scripture';
+
+const PAGE_SIZE = 50;
+// The server is asked only once the typing pauses.
+const TYPING_PAUSE_MS = 250;
+const NOTHING = {query: '', total: 0, results: []};
+
+const pause = () =>
+  new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+
+/** The last results stay in view until those of the new query arrive. */
+export default function useSearch(translationId, query, books) {
+  const dispatch = useDispatch();
+  const isOnDevice = useSelector((state) =>
+    Boolean(selectInstalled(state)[translationId]),
+  );
+  const [more, setMore] = useState({});
+  const fetchingMore = useRef(false);
+
+  const fetchPage = useCallback(
+    (offset) =>
+      dispatch(
+        searchScripture(translationId, query, {
+          books,
+          limit: PAGE_SIZE,
+          offset,
+        }),
+      ),
+    [dispatch, translationId, query, books],
+  );
+  const {data, error, latest, loading, reload} = useLoad(
+    useCallback(
+      async (signal) => {
+        if (query !== '' && !isOnDevice) {
+          await pause();
+        }
+        return query === '' || signal.aborted
+          ? NOTHING
+          : {...(await fetchPage(0)), query, translationId};
+      },
+      [fetchPage, isOnDevice, query, translationId],
+    ),
+  );
+
+  const first = (!error && latest) || NOTHING;
+  const later = more.after === first ? more : {results: []};
+  const results = later.results.length
+    ? [...first.results, ...later.results]
+    : first.results;
+
+  async function loadMore() {
+    if (!data || results.length >= data.total || fetchingMore.current) {
+      return;
+    }
+    fetchingMore.current = true;
+    try {
+      const page = await fetchPage(results.length);
+      setMore({after: data, results: [...later.results, ...page.results]});
+    } catch (failure) {
+      setMore({after: data, results: later.results, error: failure});
+    }
+    fetchingMore.current = false;
+  }
+
+  return {
+    ...first,
+    error,
+    loadMore,
+    loading,
+    moreError: later.error,
+    reload,
+    results,
+  };
+}

@@ -1,0 +1,10 @@
+import {AppRegistry} from 'react-native';
+
+import App from '../App';
+import app from '../app.json';
+import './page.css';
+
+AppRegistry.registerComponent(app.name, () => App);
+AppRegistry.runApplication(app.name, {
+  rootTag: document.getElementById('root'),
+});
