@@ -1,0 +1,54 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {createInterface} from 'node:readline';
+
+import {act, render, screen} from '@testing-library/react-native';
+import {Linking, NativeModules} from 'react-native';
+
+import {createNotifyKitStandIn} from '../notifyKitStandIn';
+
+const mockServer = {address: 'http://127.0.0.1:1'};
+jest.mock('../../../data/device/serverAddress', () => ({
+  get serverAddress() {
+    return mockServer.address;
+  },
+}));
+NativeModules.NotifeeApiModule = createNotifyKitStandIn().native;
+
+/** Runs the real server beside this test file: Jest can't load it in process. */
+export function withServer() {
+  let child;
+  beforeAll(async () => {
+    child = spawn(process.execPath, [require.resolve('./serve.js')], {
+      stdio: ['pipe', 'pipe', 'inherit'],
+    });
+    [mockServer.address] = await once(createInterface(child.stdout), 'line');
+  });
+  afterAll(async () => {
+    child.stdin.end();
+    await once(child, 'exit');
+  });
+  return mockServer;
+}
+
+const stores = [];
+afterEach(() => stores.splice(0).forEach((store) => store.stop()));
+
+/** The real store, as it would be at the start of the app. */
+export async function startStore() {
+  stores.push(await require('../../../data/store/createStore').createStore());
+  return stores.at(-1);
+}
+
+/** The whole app past onboarding, opened by a link to `path`. */
+export async function renderApp(path = '', {prepare, settings} = {}) {
+  const {default: App} = require('../../../App');
+  const {settingsChanged} = require('../../../data/store/settings');
+  const store = await startStore();
+  store.dispatch(settingsChanged({onboarded: true, ...settings}));
+  await prepare?.(store);
+  Linking.getInitialURL.mockResolvedValue(`biblereadingprayer://${path}`);
+  render(<App store={store} />);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  return {store, screen};
+}
