@@ -19,8 +19,13 @@ const project = (platform) => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/app/eachTest.js'],
   modulePathIgnorePatterns: ['<rootDir>/(build|web/dist)/'],
-  // Both have builds for Node that these tests need, or that Jest can read.
-  moduleNameMapper: {'^axios$': require.resolve('axios')},
+  moduleNameMapper: {
+    // Its build for Node, since Jest has no XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
+    // The entry that leaves the font file to the native project.
+    '/material-design-icons$':
+      require.resolve('@react-native-vector-icons/material-design-icons/static'),
+  },
   transform: {'\\.(jsx?|mjs|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 });

@@ -17,6 +17,10 @@ export const TEXT_SCALES = [0.85, 1, 1.15, 1.3, 1.5, 1.75, 2];
 
 const SCRIPT_LOCALES = {hans: 'zh-Hans', hant: 'zh-Hant'};
 
+const NO_CONSENT = {aiConsentAt: null, aiConsentTo: null};
+
+const withoutConsent = (state) => ({...state, ...NO_CONSENT});
+
 const stored = z.object({
   onboarded: z.boolean(),
   uiLanguage: z.enum(LOCALES),
@@ -26,6 +30,7 @@ const stored = z.object({
   textScale: z.literal(TEXT_SCALES),
   aiEnabled: z.boolean(),
   aiConsentAt: z.iso.datetime().nullable(),
+  aiConsentTo: z.string().nullable(),
 });
 
 function initialState() {
@@ -38,7 +43,7 @@ function initialState() {
     theme: 'system',
     textScale: 1,
     aiEnabled: true,
-    aiConsentAt: null,
+    ...NO_CONSENT,
   };
 }
 
@@ -54,6 +59,7 @@ const slice = createSlice({
       state.defaultTranslationId = id;
       state.script = SCRIPTS.includes(script) ? script : state.script;
     },
+    consentWithdrawn: withoutConsent,
     scriptChosen(state, {payload: script}) {
       state.script = script;
       state.defaultTranslationId = inScript(state.defaultTranslationId, script);
@@ -63,10 +69,7 @@ const slice = createSlice({
     },
   },
   // Consent is a person's, not the device's.
-  extraReducers: (builder) =>
-    builder.addCase(userLeft, (state) => {
-      state.aiConsentAt = null;
-    }),
+  extraReducers: (builder) => builder.addCase(userLeft, withoutConsent),
   selectors: {
     selectSettings: (state) => state,
     selectLocale: (state) => state.uiLanguage,
@@ -74,8 +77,12 @@ const slice = createSlice({
   },
 });
 
-export const {settingsChanged, defaultTranslationChosen, scriptChosen} =
-  slice.actions;
+export const {
+  settingsChanged,
+  consentWithdrawn,
+  defaultTranslationChosen,
+  scriptChosen,
+} = slice.actions;
 export const {selectSettings, selectLocale, selectDefaultTranslationId} =
   slice.selectors;
 

@@ -1,28 +1,13 @@
 import {memo} from 'react';
-import {Platform, Text, View} from 'react-native';
+import {Text, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {shallowEqual} from 'react-redux';
+
+import {inlineControl} from '../../../components/text/inlineControl';
 
 const SPAN_STYLES = ['jesus', 'supplied', 'smallCaps', 'emphasis', 'selah'];
 const HEADINGS = ['heading', 'subheading', 'division'];
 const NO_BREAK_SPACE = '\u00a0';
-
-/** A control inside a line of text. A browser's own button would break it. */
-const inlineControl = (webRole, label, onPress) => ({
-  'aria-label': label,
-  onPress,
-  role: 'button',
-  suppressHighlighting: true,
-  ...(Platform.OS === 'web' && {
-    role: webRole,
-    onKeyDown: (event) => {
-      if (event.key === 'Enter' || event.key === ' ') {
-        event.preventDefault();
-        onPress();
-      }
-    },
-  }),
-});
 
 function verseNumber(verse, look, page) {
   const endVerse = page.endVerses.get(verse);
