@@ -1,0 +1,16 @@
+import {Converter} from 'opencc-js/t2cn';
+
+import {foldLetters} from '../../../logic/search/fold.js';
+
+export const toSimplified = Converter({from: 'tw', to: 'cn'});
+
+/** Words in one spelling, between single spaces; "Can't" is "cant". */
+export const foldWords = (text) =>
+  toSimplified(foldLetters(text))
+    .replace(/甚么/g, '什么')
+    .replace(/['’`\p{Cf}]/gu, '')
+    .replace(/[^\p{L}\p{N}%]+/gu, ' ')
+    .trim();
+
+/** Whether a locale's words can be told by the spaces around them. */
+export const isSpaced = (locale) => locale !== 'ko' && !locale.startsWith('zh');

@@ -1,0 +1,86 @@
+import {foldWords} from './foldWords.js';
+import {compileGuides} from './guideTerms.js';
+import {compileTraditions} from './traditionCues.js';
+import {compileWording} from './wording.js';
+
+/** How many other words a question may have and still be about a subject. */
+const ROOM = {title: 0, impersonal: 1, personal: 9};
+const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
+const MAX_GUIDE_HINTS = 3;
+
+/** Filipino is often written with English words in it. */
+const READ_AS = {tl: ['tl', 'en'], 'zh-Hant': ['zh-Hans']};
+
+const hintOf = ({topics, ranges}, weight) => ({topics, ranges, weight});
+
+/** The guides that are named, the likeliest subject first. */
+function rankGuides(found, wording) {
+  const ranked = new Map();
+  for (const {guide, term, text, isTitle} of found) {
+    const isPassing = wording.mayBeInPassing(term);
+    const entry = ranked.get(guide) ?? {guide, texts: [], score: 0};
+    entry.texts.push(text);
+    entry.score += isPassing || isTitle ? term.length / 100 : term.length;
+    entry.isNamed ||= !isPassing && !isTitle;
+    entry.isPassing ||= isPassing;
+    ranked.set(guide, entry);
+  }
+  return [...ranked.values()].sort((a, b) => b.score - a.score);
+}
+
+function isAbout({texts, isNamed, isPassing}, words, wording) {
+  const others = wording.countOtherWords(words, texts);
+  if (isNamed || (isPassing && wording.isOnGettingAlong(words))) {
+    return (
+      others <= ROOM[wording.isPersonal(words) ? 'personal' : 'impersonal']
+    );
+  }
+  return others <= ROOM.title;
+}
+
+/**
+ * Gives `match(question, locale)`: the `guide` that the question is really
+ * about, the contested question (`tradition`) that it raises, each or null, and
+ * `hints` for the retriever from everything that it names.
+ */
+export function createMatcher(library) {
+  const compiled = new Map();
+
+  function inLocale(locale) {
+    if (!compiled.has(locale)) {
+      compiled.set(locale, {
+        findTerms: compileGuides(library.guides, locale),
+        findTradition: compileTraditions(library.traditions, locale),
+        wording: compileWording(library.wording[locale], locale),
+      });
+    }
+    return compiled.get(locale);
+  }
+
+  return function match(question, locale) {
+    const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
+    const {wording} = readers[0];
+    const words = foldWords(question);
+    const tradition =
+      readers.map((reader) => reader.findTradition(words)).find(Boolean) ??
+      null;
+    const found = readers.flatMap((reader) => reader.findTerms(words));
+    const ranked = rankGuides(found, wording).slice(0, MAX_GUIDE_HINTS);
+
+    const isStory = wording.namesBiblePeople(words);
+    const isSubject =
+      !isStory && ranked[0] && isAbout(ranked[0], words, wording);
+    const guide = isSubject ? ranked[0].guide : null;
+    const lesserWeight = isStory ? WEIGHTS.inStory : WEIGHTS.mentioned;
+    const hints = ranked.map((entry) =>
+      hintOf(
+        entry.guide,
+        entry.guide === guide && !tradition ? WEIGHTS.subject : lesserWeight,
+      ),
+    );
+    if (tradition) {
+      hints.unshift(hintOf(tradition, WEIGHTS.tradition));
+    }
+    return {guide, tradition, hints};
+  };
+}

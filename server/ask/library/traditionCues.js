@@ -1,0 +1,47 @@
+import {foldWords, isSpaced} from './foldWords.js';
+
+function compileChoice(choice, locale) {
+  const words = foldWords(choice);
+  return isSpaced(locale)
+    ? ` ${words}${choice.endsWith('$') ? ' ' : ''}`
+    : words.replaceAll(' ', '');
+}
+
+/**
+ * A cue is parts joined by ` + `, which must all occur. A part is choices
+ * joined by `|`. A choice starts a word, and with `$` it ends one too; Korean
+ * and Chinese ones match anywhere, however the question is spaced.
+ */
+const compileCue = (cue, locale) =>
+  cue
+    .split(' + ')
+    .map((part) => part.split('|').map((one) => compileChoice(one, locale)));
+
+/** How much of the text a cue accounts for, or 0 if a part is missing. */
+function strength(cue, text) {
+  let total = 0;
+  for (const choices of cue) {
+    const found = choices.filter((choice) => text.includes(choice));
+    if (found.length === 0) {
+      return 0;
+    }
+    total += Math.max(...found.map((choice) => choice.length));
+  }
+  return total;
+}
+
+/** Gives a function from folded words to the contested question they raise. */
+export function compileTraditions(traditions, locale) {
+  const cues = traditions.flatMap((entry) =>
+    entry.cues[locale].map((cue) => ({entry, cue: compileCue(cue, locale)})),
+  );
+  return (words) => {
+    const text = isSpaced(locale) ? ` ${words} ` : words.replaceAll(' ', '');
+    let best = {entry: null, score: 0};
+    for (const {entry, cue} of cues) {
+      const score = strength(cue, text);
+      best = score > best.score ? {entry, score} : best;
+    }
+    return best.entry;
+  };
+}

@@ -1,0 +1,48 @@
+import {foldWords, isSpaced} from './foldWords.js';
+
+const CHARACTERS_PER_WORD = 2;
+
+/** Latin words are listed whole, Korean ones by their start. */
+function patternOf(list, locale) {
+  const choices = foldWords(list)
+    .split(' ')
+    .sort((a, b) => b.length - a.length)
+    .join('|');
+  if (isSpaced(locale)) {
+    return `(?<!\\S)(?:${choices})(?!\\S)`;
+  }
+  return locale === 'ko' ? `(?<!\\S)(?:${choices})\\S*` : choices;
+}
+
+/** Tests on a question's folded words, from one locale of wording.json. */
+export function compileWording(lists, locale) {
+  const pattern = (name, flags) =>
+    new RegExp(patternOf(lists[name], locale), flags);
+  const frame = pattern('frame', 'g');
+  const people = pattern('people');
+  const relating = pattern('relating');
+  // Korean shows the speaker in its endings.
+  const personal = pattern('personal');
+  const personalEnding = new RegExp(lists.personal.replaceAll(' ', '|'));
+  const relations = new Set(lists.relations.split('|').map(foldWords));
+
+  return {
+    namesBiblePeople: (words) => people.test(words),
+    isPersonal: (words) =>
+      (locale === 'ko' ? personalEnding : personal).test(words),
+    isOnGettingAlong: (words) => relating.test(words),
+    /** "My husband" may be the subject, or only someone in the story. */
+    mayBeInPassing: (term) => relations.has(term),
+
+    /** How many words are neither these terms nor the frame of any question. */
+    countOtherWords(words, terms) {
+      const ending = locale === 'ko' ? '\\S*' : '';
+      const rest = terms
+        .reduce((left, term) => left.replace(RegExp(term + ending), ' '), words)
+        .replace(frame, ' ');
+      return locale === 'zh-Hans'
+        ? Math.ceil(rest.replaceAll(' ', '').length / CHARACTERS_PER_WORD)
+        : rest.split(' ').filter(Boolean).length;
+    },
+  };
+}
