@@ -1,0 +1,103 @@
+/** The retrieval index on disk: one SQLite file of typed arrays. */
+import path from 'node:path';
+import Database from 'better-sqlite3';
+
+export const INDEX_FILE = 'ask/index.db';
+
+const SCHEMA = `
+  CREATE TABLE terms (language, term, rarity, uses, english,
+    PRIMARY KEY (language, term)) WITHOUT ROWID;
+  CREATE TABLE postings (language, term, collection, documents, strengths, shares);
+  CREATE INDEX postings_by_term ON postings (language, term);
+  CREATE TABLE links (collection PRIMARY KEY, offsets, firsts, lasts, weights);
+  CREATE TABLE facts (name PRIMARY KEY, by_place);`;
+
+const pack = (Type, numbers) => Buffer.from(Type.from(numbers).buffer);
+
+/** Copies, since a blob need not be aligned. */
+const unpack = (Type, blob) => new Type(new Uint8Array(blob).buffer);
+
+export function createIndexFile(outDir) {
+  const database = new Database(path.join(outDir, INDEX_FILE));
+  database.exec(`PRAGMA journal_mode = OFF; BEGIN; ${SCHEMA}`);
+  const inserter = (table, columns) =>
+    database.prepare(
+      `INSERT INTO ${table} VALUES (${Array(columns).fill('?').join()})`,
+    );
+  const terms = inserter('terms', 5);
+  const postings = inserter('postings', 6);
+  return {
+    addTerm: (language, term, {rarity, uses, english}) =>
+      terms.run(language, term, rarity, uses, JSON.stringify(english)),
+    addPosting: (language, term, collection, posting) =>
+      postings.run(
+        language,
+        term,
+        collection,
+        pack(Uint16Array, posting.documents),
+        Buffer.from(posting.strengths),
+        Buffer.from(posting.shares),
+      ),
+    addLinks(collection, lists) {
+      const links = lists.flat();
+      let offset = 0;
+      const column = (Type, name) =>
+        pack(
+          Type,
+          links.map((link) => link[name]),
+        );
+      inserter('links', 5).run(
+        collection,
+        pack(Uint32Array, [0, ...lists.map(({length}) => (offset += length))]),
+        column(Uint16Array, 'first'),
+        column(Uint16Array, 'last'),
+        column(Float32Array, 'weight'),
+      );
+    },
+    addFact: (name, byPlace) =>
+      inserter('facts', 2).run(name, pack(Float32Array, byPlace)),
+    close: () => database.exec('COMMIT').close(),
+  };
+}
+
+const unpackLinks = ({collection, offsets, firsts, lasts, weights}) => [
+  collection,
+  {
+    offsets: unpack(Uint32Array, offsets),
+    firsts: unpack(Uint16Array, firsts),
+    lasts: unpack(Uint16Array, lasts),
+    weights: unpack(Float32Array, weights),
+  },
+];
+
+/** Links and facts are held in memory; terms are read as they are asked for. */
+export function openIndexFile(contentDir) {
+  const database = new Database(path.join(contentDir, INDEX_FILE), {
+    readonly: true,
+    fileMustExist: true,
+  });
+  const byTerm = (table) =>
+    database.prepare(`SELECT * FROM ${table} WHERE language = ? AND term = ?`);
+  const terms = byTerm('terms');
+  const postings = byTerm('postings');
+  const rowsOf = (table) => database.prepare(`SELECT * FROM ${table}`).all();
+  return {
+    links: Object.fromEntries(rowsOf('links').map(unpackLinks)),
+    facts: Object.fromEntries(
+      rowsOf('facts').map((row) => [
+        row.name,
+        unpack(Float32Array, row.by_place),
+      ]),
+    ),
+    term(language, term) {
+      const row = terms.get(language, term);
+      return row && {...row, english: JSON.parse(row.english)};
+    },
+    postings: (language, term) =>
+      postings.all(language, term).map((row) => ({
+        ...row,
+        documents: unpack(Uint16Array, row.documents),
+      })),
+    close: () => database.close(),
+  };
+}

@@ -1,0 +1,17 @@
+export const P = {
+  pair: 0.15,
+  sure: 1.6,
+  rar: 1,
+  part: 0.3,
+  pow: 0.8,
+  hint: 0.5,
+  own: 0.5,
+  near: 0.6,
+  docs: 40,
+  len: 0.4,
+  sharp: 2,
+  cover: 0.5,
+  norm: 2,
+  seeds: 12,
+  spread: 0.15,
+};

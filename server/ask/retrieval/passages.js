@@ -1,0 +1,67 @@
+/** Grows the best verses into passages that can be read alone. */
+import {CHAPTER_AT, VERSE_IDS} from '../../../content/ask/index/verseOrder.js';
+import {verseRange} from '../../../logic/bible/verseIds.js';
+import {highest} from './evidence.js';
+import {P} from './P.js';
+
+const MOST_PASSAGES = 12;
+const CANDIDATES = 120;
+const USUAL_VERSES = 3;
+const MOST_VERSES = 6;
+
+function grow(place, {scores, bonds, taken}) {
+  const isFree = (other, bond) => bonds[bond] > 0 && !taken.has(other);
+  const isStrong = (other, share) => scores[other] >= scores[place] * share;
+
+  let first = place;
+  if (
+    isFree(first - 1, first - 1) &&
+    (bonds[first - 1] === 1 ||
+      (isStrong(first - 1, P.back ?? 0.8) &&
+        bonds[first - 1] >= (P.bond ?? 0.4)))
+  ) {
+    first -= 1;
+  }
+  let last = place;
+  while (last - first + 1 < MOST_VERSES && isFree(last + 1, last)) {
+    const isShort = last - first + 1 < USUAL_VERSES;
+    const belongs =
+      bonds[last] >= (P.bond ?? 0.4) || isStrong(last + 1, P.on ?? 0.7);
+    if (bonds[last] < 1 && !(isShort && belongs)) {
+      break;
+    }
+    last += 1;
+  }
+  return {first, last};
+}
+
+/** Passages `{range, score}`, best first, favouring different chapters. */
+export function choosePassages(scores, bonds) {
+  let candidates = highest(scores, CANDIDATES).map((place) => ({
+    place,
+    score: scores[place],
+  }));
+  const taken = new Set();
+  const passages = [];
+  while (candidates.length > 0 && passages.length < MOST_PASSAGES) {
+    const {place, score} = candidates.reduce((a, b) =>
+      b.score > a.score ? b : a,
+    );
+    const {first, last} = grow(place, {scores, bonds, taken});
+    for (let within = first; within <= last; within++) {
+      taken.add(within);
+    }
+    passages.push({
+      range: verseRange(VERSE_IDS[first], VERSE_IDS[last]),
+      score,
+    });
+    candidates = candidates
+      .filter((other) => !taken.has(other.place))
+      .map((other) =>
+        CHAPTER_AT[other.place] === CHAPTER_AT[place]
+          ? {...other, score: other.score * (1 - P.spread)}
+          : other,
+      );
+  }
+  return passages;
+}
