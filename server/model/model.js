@@ -68,7 +68,7 @@ export function createModel({settings, dailyCounts}) {
     if (!shared) {
       await own.refund();
       const message = 'This server has made all its AI requests for today.';
-      return new ApiError(503, 'model_busy', message);
+      return new ApiError(503, 'model_spent', message);
     }
     return null;
   }

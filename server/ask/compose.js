@@ -1,0 +1,51 @@
+import {findTranslation} from '../../logic/bible/translations.js';
+import {careAnswer, libraryAnswer} from './libraryAnswer.js';
+import {modelAnswer} from './modelAnswer.js';
+import {plainText} from './parts.js';
+import {chooseTranslation, openScripture} from './scripture.js';
+import {understandInThread} from './understandingThread.js';
+
+async function write(asking, evidence, scripture) {
+  if (evidence.care) {
+    return ['library', await careAnswer(evidence, scripture)];
+  }
+  try {
+    if (asking.model) {
+      return ['model', await modelAnswer(asking, evidence, scripture)];
+    }
+  } catch (error) {
+    // One busy day must not take Ask from everyone.
+    if (error.code !== 'model_spent') {
+      throw error;
+    }
+  }
+  return ['library', await libraryAnswer(evidence, scripture)];
+}
+
+/** The answer to a checked request, as it is shown and saved, or null. */
+export async function composeAnswer({bibles, content}, asking) {
+  const {question, language, translationId: wanted} = asking;
+  const preferred = [language, findTranslation(wanted)?.locale ?? language];
+  const evidence = await understandInThread(content.dir, question, preferred);
+  const translationId = chooseTranslation(bibles, evidence.locale, wanted);
+  const scripture = openScripture(bibles, translationId, evidence.locale);
+
+  const [source, written] = await write(asking, evidence, scripture);
+  if (!written) {
+    return null;
+  }
+  const {answerParts, traditionsParts = null, passages} = written;
+  return {
+    question,
+    answer: plainText(answerParts),
+    answerParts,
+    references: passages.map(({reference}) => reference),
+    passages: passages.map(({reference, text}) => ({reference, text})),
+    traditionsNote: traditionsParts && plainText(traditionsParts),
+    traditionsParts,
+    source,
+    care: Boolean(evidence.care),
+    language: evidence.locale,
+    translationId,
+  };
+}

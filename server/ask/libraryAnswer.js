@@ -1,0 +1,78 @@
+import {rangesOverlap} from '../../logic/bible/verseIds.js';
+import {
+  joinParagraphs,
+  linkedRanges,
+  linkWriting,
+  nameRanges,
+} from './parts.js';
+
+export const MAX_PASSAGES = 8;
+const USUAL_PASSAGES = 5;
+const NAMED_IN_PROSE = 3;
+
+const rangesOf = (passages) => passages.map(({range}) => range);
+
+const isAmong = (range, ranges) =>
+  ranges.some((other) => rangesOverlap(range, other));
+
+async function linkParagraphs(paragraphs, scripture) {
+  const linking = paragraphs.map((text) => linkWriting(text, scripture));
+  return joinParagraphs(await Promise.all(linking));
+}
+
+/** The note starts with its question, so that the reader sees what it is on. */
+export const traditionParts = (tradition, scripture) =>
+  tradition && linkParagraphs([tradition.title, ...tradition.note], scripture);
+
+/** The passages that an answer may draw on, best first. */
+export function candidateRanges({named, retrieved, guide, tradition}) {
+  const own = (tradition ?? guide)?.ranges ?? [];
+  return [...named, ...retrieved.slice(0, USUAL_PASSAGES), ...own];
+}
+
+/** Help first, then a fixed few passages: a search could turn up harmful ones. */
+export async function careAnswer({care}, scripture) {
+  return {
+    answerParts: await linkParagraphs(care.text, scripture),
+    passages: await scripture.readDistinct(care.ranges, MAX_PASSAGES),
+  };
+}
+
+/** Our own words on the subject where we have them, and otherwise a lead-in. */
+export async function libraryAnswer(evidence, scripture) {
+  const {named, guide, tradition, leadIns, isOutsideCanon} = evidence;
+  const writing = tradition ? tradition.common : guide?.text;
+  const written = writing ? await linkWriting(writing, scripture) : [];
+  const cited = linkedRanges(written);
+
+  const best = await scripture.readDistinct(
+    candidateRanges(evidence),
+    USUAL_PASSAGES,
+  );
+  const passages = await scripture.readDistinct(
+    [...rangesOf(best), ...cited, ...(tradition?.ranges ?? [])],
+    MAX_PASSAGES,
+  );
+  if (passages.length === 0) {
+    return null;
+  }
+
+  const asked = rangesOf(passages).filter((range) => isAmong(range, named));
+  const others = rangesOf(passages)
+    .filter((range) => !isAmong(range, [...named, ...cited]))
+    .slice(0, NAMED_IN_PROSE);
+  const say = (name, ranges) =>
+    ranges.length > 0 ? nameRanges(leadIns[name], ranges, scripture) : [];
+  const othersLeadIn = guide || asked.length > 0 ? 'more' : 'found';
+
+  return {
+    answerParts: joinParagraphs([
+      isOutsideCanon ? [{text: leadIns.outsideCanon}] : [],
+      say('named', asked),
+      written,
+      say(tradition ? 'differ' : othersLeadIn, others),
+    ]),
+    traditionsParts: await traditionParts(tradition, scripture),
+    passages,
+  };
+}

@@ -1,0 +1,79 @@
+import {loadLibrary} from '../../content/ask/library.js';
+import {inLocale} from '../../content/writing.js';
+import {dangerKind} from '../../logic/ask/care.js';
+import {findReferences} from '../../logic/references/find.js';
+import {parseReference} from '../../logic/references/parse.js';
+import {createLanguageDetector} from './language.js';
+import {createMatcher} from './library/matcher.js';
+
+/** The passages that a question names, and the question without them. */
+function readCitations(question, locales) {
+  const whole = parseReference(question, {locales});
+  const found =
+    whole?.kind === 'passage'
+      ? [{index: 0, length: question.length, ranges: whole.ranges}]
+      : findReferences(question, {locales});
+  return {
+    named: found.flatMap(({ranges}) => ranges),
+    isOutsideCanon: found.some(({outsideCanon}) => outsideCanon),
+    rest: found.reduceRight(
+      (text, {index, length}) =>
+        `${text.slice(0, index)} ${text.slice(index + length)}`,
+      question,
+    ),
+  };
+}
+
+/** An entry's passages, and these fields of it in one locale. */
+const localize = (entry, locale, ...fields) =>
+  entry && {
+    id: entry.id,
+    ranges: entry.ranges,
+    ...Object.fromEntries(
+      fields.map((field) => [field, inLocale(entry[field], locale)]),
+    ),
+  };
+
+/**
+ * Gives `understand(question, preferredLocales)`, which gathers all that an
+ * answer is made from: the `locale`, the `named` and `retrieved` KJV ranges,
+ * and the library's `care`, `guide`, `tradition` and `leadIns` in that locale.
+ */
+export function createUnderstanding(retriever) {
+  const library = loadLibrary();
+  const detectLanguage = createLanguageDetector(library);
+  const match = createMatcher(library);
+  const canon = library.traditions.find(({id}) => id === 'canon');
+
+  return async function understand(question, preferred) {
+    const {rest: prose} = readCitations(question, preferred);
+    const locale = detectLanguage(prose, preferred);
+    const danger = dangerKind(question);
+    if (danger) {
+      return {locale, care: localize(library.care[danger], locale, 'text')};
+    }
+
+    const locales = [locale, ...preferred];
+    const {named, isOutsideCanon, rest} = readCitations(question, locales);
+    const matched = match(rest, locale);
+    const tradition = matched.tradition ?? (isOutsideCanon ? canon : null);
+    const guide = named.length === 0 ? matched.guide : null;
+    const {passages, relevant} = await retriever.retrieve(question, locale, {
+      hints: matched.hints,
+    });
+    return {
+      locale,
+      named,
+      isOutsideCanon,
+      retrieved: relevant ? passages.map(({range}) => range) : [],
+      guide: localize(guide, locale, 'text'),
+      tradition: localize(tradition, locale, 'title', 'common', 'note'),
+      leadIns: Object.fromEntries(
+        Object.entries(library.leadIns).map(([name, byLocale]) => [
+          name,
+          inLocale(byLocale, locale),
+        ]),
+      ),
+    };
+  };
+}

@@ -1,0 +1,5 @@
+import {allAnswers} from './answers.js';
+
+export default async function exportAnswers(db, userId) {
+  return {askAnswers: await allAnswers(db, userId)};
+}

@@ -1,0 +1,46 @@
+import {findReferences} from '../../../logic/references/find.js';
+
+const CONNECTOR =
+  /^\s*[,;，；、]?\s*(?:and|or|y|e|o|ou|at|&|및|과|와|그리고|和|与|與|及|以及)?\s*$/;
+
+/** Citations that follow one another, as in "John 1:1, Mark 2:2 and Jude 3". */
+function groupRuns(prose, found) {
+  const runs = [];
+  for (const citation of found) {
+    const last = runs.at(-1);
+    const end = citation.index + citation.length;
+    if (last && CONNECTOR.test(prose.slice(last.end, citation.index))) {
+      Object.assign(last, {end, ranges: [...last.ranges, ...citation.ranges]});
+      last.hasInvented ||= citation.ranges.length === 0;
+    } else {
+      const {index: start, ranges} = citation;
+      runs.push({start, end, ranges, hasInvented: ranges.length === 0});
+    }
+  }
+  return runs;
+}
+
+/**
+ * Puts a marker in place of each run of citations. Its atom holds the `ranges`
+ * that have text in the reader's translation and their `passages`, and
+ * `hasLost` if others were dropped. A note keeps books outside the 66 as text.
+ */
+export async function markCitations(prose, {scripture, isNote}, markers) {
+  const locales = [scripture.locale, 'en'];
+  const found = findReferences(prose, {locales}).filter(
+    ({outsideCanon}) => !(outsideCanon && isNote),
+  );
+  let marked = '';
+  let at = 0;
+  for (const {start, end, ranges, hasInvented} of groupRuns(prose, found)) {
+    const read = await Promise.all(ranges.map(scripture.read));
+    const atom = {
+      ranges: ranges.filter((range, index) => read[index]),
+      passages: read.filter(Boolean),
+      hasLost: hasInvented || read.includes(null),
+    };
+    marked += prose.slice(at, start) + markers.mark(atom);
+    at = end;
+  }
+  return marked + prose.slice(at);
+}
