@@ -81,7 +81,10 @@ export function createLanguageDetector(library) {
     const text = question.normalize('NFKC');
     const hangul = count(text, /\p{sc=Hangul}/gu);
     const han = count(text, /\p{sc=Han}/gu);
-    if (hangul + han <= count(text, /\p{sc=Latin}+/gu) - 1 || hangul + han === 0) {
+    if (
+      hangul + han <= count(text, /\p{sc=Latin}+/gu) - 1 ||
+      hangul + han === 0
+    ) {
       return latinLanguage(text, preferred);
     }
     // Korean may hold Hanja, but Chinese holds no Hangul.

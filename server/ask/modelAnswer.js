@@ -16,12 +16,13 @@ import {verifyProse} from './verify/verifyProse.js';
 
 const MAX_LISTED = 20;
 
-
 const COMPLAINT =
   'No reference in that reply is in this Bible. Reply again in the same JSON shape, citing and quoting only from "passages".';
 
 const saysNothing = (text) =>
-  ['', 'null', 'none', 'na'].includes(`${text}`.replace(/\P{L}/gu, '').toLowerCase());
+  ['', 'null', 'none', 'na'].includes(
+    `${text}`.replace(/\P{L}/gu, '').toLowerCase(),
+  );
 
 function rangesIn(reference, locale) {
   const range = fromWire(reference) ?? fromOsis(reference);
@@ -34,7 +35,10 @@ function rangesIn(reference, locale) {
 
 /** What survives of a model's reply, or null. */
 async function verifyReply(reply, {evidence, scripture, given}) {
-  if (saysNothing(reply.answer) || repeatsRules(reply.answer + reply.traditionsNote)) {
+  if (
+    saysNothing(reply.answer) ||
+    repeatsRules(reply.answer + reply.traditionsNote)
+  ) {
     return null;
   }
   const listed = await scripture.readDistinct(
@@ -45,9 +49,14 @@ async function verifyReply(reply, {evidence, scripture, given}) {
   );
   const context = {scripture, known: [...listed, ...given]};
   const prose = await verifyProse(reply.answer, context);
-  const noted = saysNothing(reply.traditionsNote) ? null : await verifyProse(reply.traditionsNote, {...context, isNote: true});
+  const noted = saysNothing(reply.traditionsNote)
+    ? null
+    : await verifyProse(reply.traditionsNote, {...context, isNote: true});
 
-  const cited = [...listed.map(({range}) => range), ...linkedRanges(prose.parts)];
+  const cited = [
+    ...listed.map(({range}) => range),
+    ...linkedRanges(prose.parts),
+  ];
   if (cited.length === 0) {
     return null;
   }
@@ -55,23 +64,29 @@ async function verifyReply(reply, {evidence, scripture, given}) {
     [...evidence.named, ...cited],
     MAX_PASSAGES,
   );
-  const lostItsLinks = (prose.isChanged || prose.parts.length === 0) && linkedRanges(prose.parts).length === 0;
+  const lostItsLinks =
+    (prose.isChanged || prose.parts.length === 0) &&
+    linkedRanges(prose.parts).length === 0;
   const ranges = passages.map(({range}) => range);
   const ownNote = await traditionParts(evidence.tradition, scripture);
   // A note that lost a sentence may have lost one side with it.
   const isNoteWhole = noted?.parts.length > 0 && !(noted.isChanged && ownNote);
   return {
-      answerParts: joinParagraphs([
-        prose.parts,
-        lostItsLinks ? nameRanges(evidence.leadIns.found, ranges, scripture) : [],
-      ]),
-      traditionsParts: isNoteWhole ? noted.parts : ownNote,
-      passages,
+    answerParts: joinParagraphs([
+      prose.parts,
+      lostItsLinks ? nameRanges(evidence.leadIns.found, ranges, scripture) : [],
+    ]),
+    traditionsParts: isNoteWhole ? noted.parts : ownNote,
+    passages,
   };
 }
 
 /** The model's answer from our passages, verified, or null if none is left. */
-export async function modelAnswer({model, question, asker, signal}, evidence, scripture) {
+export async function modelAnswer(
+  {model, question, asker, signal},
+  evidence,
+  scripture,
+) {
   const given = await scripture.readDistinct(
     candidateRanges(evidence),
     MAX_PASSAGES,

@@ -4,7 +4,9 @@ import {fromWire} from '../../logic/references/wire.js';
 export const plainText = (parts) => parts.map(({text}) => text).join('');
 
 export const linkedRanges = (parts) =>
-  parts.filter((part) => part.reference).map((part) => fromWire(part.reference));
+  parts
+    .filter((part) => part.reference)
+    .map((part) => fromWire(part.reference));
 
 const isChinese = (locale) => locale.startsWith('zh');
 
@@ -24,7 +26,9 @@ export function mergeParts(parts) {
 
 const joinParts = (lists, separator) =>
   mergeParts(
-    lists.flatMap((parts, at) => (at > 0 ? [{text: separator}, ...parts] : parts)),
+    lists.flatMap((parts, at) =>
+      at > 0 ? [{text: separator}, ...parts] : parts,
+    ),
   );
 
 export const joinParagraphs = (paragraphs) =>

@@ -8,6 +8,7 @@ import {
   askStatusSchema,
 } from '../../logic/api/ask.js';
 import {noContentSchema} from '../../logic/api/common.js';
+import {emptyWriteAheadLog} from '../database/sqlite.js';
 import {createModel} from '../model/model.js';
 import {whileConnected} from '../model/whileConnected.js';
 import {deleteAnswer, listAnswers} from './answers.js';
@@ -76,8 +77,9 @@ export default async function askRoutes(app) {
       },
     },
     async ({user, params}, reply) => {
-      if (await deleteAnswer(app.db, user.id, params.id)) {
-        await ERASE;
+      const wasThere = await deleteAnswer(app.db, user.id, params.id);
+      if (wasThere && !app.settings.DATABASE_URL) {
+        await emptyWriteAheadLog(app.db);
       }
       return reply.code(204).send();
     },

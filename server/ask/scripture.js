@@ -15,8 +15,11 @@ const MAX_SPAN = verseId(0, 4, 0);
 
 /** The user's translation if it is in this locale, or else the best that is built. */
 export function chooseTranslation(bibles, locale, wanted) {
-  const inLocale = [wanted, DEFAULT_TRANSLATION_IDS[locale], ...TRANSLATION_IDS]
-    .filter((id) => findTranslation(id)?.locale === locale);
+  const inLocale = [
+    wanted,
+    DEFAULT_TRANSLATION_IDS[locale],
+    ...TRANSLATION_IDS,
+  ].filter((id) => findTranslation(id)?.locale === locale);
   return (
     [...inLocale, wanted, ...TRANSLATION_IDS].find((id) => bibles.has(id)) ??
     inLocale[0]

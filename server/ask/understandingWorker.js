@@ -7,7 +7,10 @@ const understand = createUnderstanding(await openRetriever(workerData));
 
 parentPort.on('message', async ({id, question, preferred}) => {
   try {
-    parentPort.postMessage({id, evidence: await understand(question, preferred)});
+    parentPort.postMessage({
+      id,
+      evidence: await understand(question, preferred),
+    });
   } catch (error) {
     parentPort.postMessage({id, error});
   }

@@ -8,7 +8,8 @@ const WORD_ENDS = '(?!\\p{sc=Latin})';
 const QUOTATION = new RegExp(
   [
     ...['“”', '«»', '「」', '『』', '„“”', '""', '＂＂'].map(
-      ([open, ...close]) => `${open}([^${close.join('')}\\n]*)[${close.join('')}]?`,
+      ([open, ...close]) =>
+        `${open}([^${close.join('')}\\n]*)[${close.join('')}]?`,
     ),
     `${NOT_IN_WORD}['‘](?=\\S)([^\\n]{1,600}?)['’]${WORD_ENDS}`,
     '\\*{1,2}(?=\\S)([^*\\n]+)\\*{1,2}',
@@ -39,7 +40,9 @@ const wordsOf = (text) =>
 export function markQuotations(prose, markers) {
   const anyMarker = new RegExp(` ?[(（]?(${MARKER})[)）]?`, 'g');
   const mark = (inside, details) => {
-    const cited = [...inside.matchAll(anyMarker)].map(([, one]) => one).join('');
+    const cited = [...inside.matchAll(anyMarker)]
+      .map(([, one]) => one)
+      .join('');
     const quoted = inside.replace(anyMarker, '').trim();
     if (wordsOf(quoted).length === 0) {
       return inside;
@@ -84,7 +87,9 @@ export function exactWords(quoted, text) {
 
 /** Neighbouring letters, which another translation's wording mostly shares. */
 function shinglesOf(text) {
-  const letters = wordsOf(text).map(({key}) => key).join('');
+  const letters = wordsOf(text)
+    .map(({key}) => key)
+    .join('');
   const size = /^\p{sc=Latin}/u.test(letters) ? 4 : 2;
   return Array.from({length: letters.length - size + 1}, (_, at) =>
     letters.slice(at, at + size),

@@ -58,7 +58,10 @@ function checkQuotation({quoted, isEmphasis}, cited, {scripture, known}) {
   const stop = /[.!?,。！？，]$/.exec(quoted)?.[0] ?? '';
   const words = holder
     ? exactWords(quoted, holder.text)
-    : like.verse.replace(/^[\p{Pi}\p{Ps}"\s]+|[\p{Pf}\p{Pe}".,;:。，；：\s]+$/gu, '');
+    : like.verse.replace(
+        /^[\p{Pi}\p{Ps}"\s]+|[\p{Pf}\p{Pe}".,;:。，；：\s]+$/gu,
+        '',
+      );
   const source = [scripture.link((holder ?? like.passage).range)];
   return {
     isChanged: !holder,
@@ -81,7 +84,10 @@ function checkSentence(marked, markers, context) {
       marker,
       atom.quoted
         ? checkQuotation(atom, citedFor(marked, index, markers), context)
-        : {parts: listLinks(atom.ranges, context.scripture), isChanged: atom.hasLost},
+        : {
+            parts: listLinks(atom.ranges, context.scripture),
+            isChanged: atom.hasLost,
+          },
     );
   }
   const results = [...checked.values()];
