@@ -26,7 +26,7 @@ async function write(asking, evidence, scripture) {
 export async function composeAnswer({bibles, content}, asking) {
   const {question, language, translationId: wanted} = asking;
   const preferred = [language, findTranslation(wanted)?.locale ?? language];
-  const evidence = await understandInThread(content.dir, question, preferred);
+  const evidence = await understandInThread(content, question, preferred);
   const translationId = chooseTranslation(bibles, evidence.locale, wanted);
   const scripture = openScripture(bibles, translationId, evidence.locale);
 

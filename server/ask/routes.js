@@ -13,10 +13,13 @@ import {createModel} from '../model/model.js';
 import {whileConnected} from '../model/whileConnected.js';
 import {deleteAnswer, listAnswers} from './answers.js';
 import {askCounter, createAsking} from './asking.js';
+import {warmThread} from './understandingThread.js';
 
 export default async function askRoutes(app) {
   const model = createModel(app);
   const ask = createAsking(app, model);
+
+  app.addHook('onListen', () => warmThread(app.content));
 
   async function countOf(request) {
     if (!request.user) {

@@ -35,17 +35,17 @@ const localize = (entry, locale, ...fields) =>
   };
 
 /**
- * Gives `understand(question, preferredLocales)`, which gathers all that an
+ * Gives `understand(question, preferredLocales, retriever)`: all that an
  * answer is made from: the `locale`, the `named` and `retrieved` KJV ranges,
  * and the library's `care`, `guide`, `tradition` and `leadIns` in that locale.
  */
-export function createUnderstanding(retriever) {
+export function createUnderstanding() {
   const library = loadLibrary();
   const detectLanguage = createLanguageDetector(library);
   const match = createMatcher(library);
   const canon = library.traditions.find(({id}) => id === 'canon');
 
-  return async function understand(question, preferred) {
+  return function understand(question, preferred, retriever) {
     const {rest: prose} = readCitations(question, preferred);
     const locale = detectLanguage(prose, preferred);
     const danger = dangerKind(question);
@@ -58,7 +58,7 @@ export function createUnderstanding(retriever) {
     const matched = match(rest, locale);
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : null);
     const guide = named.length === 0 ? matched.guide : null;
-    const {passages, relevant} = await retriever.retrieve(question, locale, {
+    const {passages, relevant} = retriever.retrieve(question, locale, {
       hints: matched.hints,
     });
     return {

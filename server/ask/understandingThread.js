@@ -1,9 +1,14 @@
+import {statSync} from 'node:fs';
 import {Worker} from 'node:worker_threads';
+
+import {INDEX_FILE} from '../../content/ask/index/indexFile.js';
 
 const WORKER = new URL('./understandingWorker.js', import.meta.url);
 
 /** One thread serves all the servers of a process that read the same content. */
 const threads = new Map();
+
+const modifiedAt = (path) => statSync(path).mtimeMs;
 
 function startThread(contentDir) {
   const worker = new Worker(WORKER, {workerData: {contentDir}, execArgv: []});
@@ -24,12 +29,12 @@ function startThread(contentDir) {
     waiting.forEach(({reject}) => reject(error));
   });
 
-  return (question, preferred) =>
+  return (job) =>
     new Promise((resolve, reject) => {
       lastId += 1;
       waiting.set(lastId, {resolve, reject});
       worker.ref();
-      worker.postMessage({id: lastId, question, preferred});
+      worker.postMessage({id: lastId, ...job});
     });
 }
 
@@ -37,9 +42,17 @@ function startThread(contentDir) {
  * `understand` of understand.js, run off the event loop, so that loading the
  * indexes and searching them holds up no other request.
  */
-export function understandInThread(contentDir, question, preferred) {
-  if (!threads.has(contentDir)) {
-    threads.set(contentDir, startThread(contentDir));
+export function understandInThread(content, question, preferred) {
+  const indexVersion = content.require(INDEX_FILE, modifiedAt);
+  if (!threads.has(content.dir)) {
+    threads.set(content.dir, startThread(content.dir));
   }
-  return threads.get(contentDir)(question, preferred);
+  return threads.get(content.dir)({indexVersion, question, preferred});
+}
+
+/** Loads the thread ahead of the first question, once the index is built. */
+export async function warmThread(content) {
+  if (content.find(INDEX_FILE, modifiedAt)) {
+    await understandInThread(content, '爱', ['en']);
+  }
 }
