@@ -6,11 +6,15 @@ let patterns;
 
 /** Latin signs are whole words; Korean and Chinese ones ignore spacing. */
 function compile(field) {
-  const of = (...languages) =>
-    languages.flatMap((language) => SIGNS[language][field]).join('|');
-  const spaced = new RegExp(` (?:${of('en', 'es', 'pt', 'tl')}) `, 'g');
-  const unspaced = new RegExp(of('ko', 'zh'), 'g');
-  return {spaced, unspaced};
+  return Object.entries(SIGNS).flatMap(([language, signs]) => {
+    const isSpaced = language !== 'ko' && language !== 'zh';
+    const toPattern = (source) =>
+      new RegExp(isSpaced ? ` (?:${source})(?= )` : source, 'g');
+    return signs[field].map((sign) => ({
+      isSpaced,
+      parts: [sign].flat().map(toPattern),
+    }));
+  });
 }
 
 const simplify = (character) => {
@@ -30,9 +34,9 @@ function fold(text) {
 }
 
 function holds(field, words) {
-  const {spaced, unspaced} = patterns[field];
-  return (
-    words.search(spaced) >= 0 || words.replace(/ /g, '').search(unspaced) >= 0
+  const joined = words.replace(/ /g, '');
+  return patterns[field].some(({isSpaced, parts}) =>
+    parts.every((part) => (isSpaced ? words : joined).search(part) >= 0),
   );
 }
 
@@ -41,8 +45,10 @@ export function dangerKind(text) {
   patterns ??= Object.fromEntries(
     Object.keys(SIGNS.en).map((field) => [field, compile(field)]),
   );
-  const {spaced, unspaced} = patterns.harmless;
-  const words = fold(text).replace(spaced, ' ').replace(unspaced, ' ');
+  const words = patterns.harmless.reduce(
+    (rest, {parts: [phrase]}) => rest.replace(phrase, ' _'),
+    fold(text),
+  );
   // "Why did Judas commit suicide?" names the subject without being in it.
   const isAboutStory = holds('story', words) && !holds('oneself', words);
   return (

@@ -26,7 +26,7 @@ export const traditionParts = (tradition, scripture) =>
 
 /** The passages that an answer may draw on, best first. */
 export function candidateRanges({named, retrieved, guide, tradition}) {
-  const own = (tradition ?? guide)?.ranges ?? [];
+  const own = (guide ?? tradition)?.ranges ?? [];
   return [...named, ...retrieved.slice(0, USUAL_PASSAGES), ...own];
 }
 
@@ -41,8 +41,8 @@ export async function careAnswer({care}, scripture) {
 /** Our own words on the subject where we have them, and otherwise a lead-in. */
 export async function libraryAnswer(evidence, scripture) {
   const {named, guide, tradition, leadIns, isOutsideCanon} = evidence;
-  const writing = tradition ? tradition.common : guide?.text;
-  const written = writing ? await linkWriting(writing, scripture) : [];
+  const writing = [guide?.text, tradition?.common].filter(Boolean);
+  const written = await linkParagraphs(writing, scripture);
   const cited = linkedRanges(written);
 
   const best = await scripture.readDistinct(

@@ -11,6 +11,9 @@ const STRIKES =
 
 export default {
   harmless: [
+    '(?:beat|beats|beating) (?:me|us) (?:at|to)',
+    '(?:it|that|this|grief|verse|truth) (?:\\w+ )?hits? me',
+
     '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
     '(?:dont|do not|never) want to die',
     '(?:drug|alcohol|substance) abuse',
@@ -20,6 +23,31 @@ export default {
     'live (?:in sin|for myself|in fear|a lie)',
   ],
   selfHarm: [
+    '(?:who|that|you|they|someone|person|christians?) (?:\\w+ )?(?:kills?|killed) (?:your|him|her|them)sel(?:f|ves)|(?:takes?|took|ends?|ended) (?:their|your|ones|his|her) own li(?:fe|ves)',
+    '(?:a?sleep|bed|eyes) (?:\\w+ ){0,2}(?:never|not) (?:ever )?(?:wake|waking|open)|sleep forever|(?:if|wish) i (?:just )?(?:didnt|never|wouldnt) (?:wake|woke)',
+    '(?:point|reason|use) (?:\\w+ ){1,2}(?:being here|be here|existing|carrying on|carry on|waking up|my being)|why (?:\\w+ ){0,3}(?:keep living|stay alive|go on living|bother living|am i (?:even |still )+alive)',
+    '(?:want|need|wish) (?:it all|everything|my life|life|all of (?:it|this)) (?:to |would |was |were |could )(?:just )?(?:be )?(?:over|end|stop)|my life (?:is not|isnt) worth',
+    'said my (?:last |final )?goodbyes|(?:gave|given|giving) away (?:all )?my (?:things|stuff|belongings)|(?:ready|time for me) to (?:die|end it|leave this world)|(?:want|going) to (?:leave this (?:world|life|earth)|jump)|(?:shouldnt|should not) (?:be alive|exist|have been born)|should (?:i )?(?:just )?die|only way out',
+    '(?:thoughts?|thinking|think|fantasi\\w+|dream\\w*) (?:of|about) (?:my (?:own )?death|not (?:being (?:here|alive)|existing)|being dead|(?:driving|crashing|walking) (?:my car )?(?:into|off))|thoughts of (?:dying|death)',
+    '(?:bought|have|got|holding|tied|found) (?:a|the|my|some) (?:\\w+ )?(?:noose|rope ready)|gun (?:to|in) my (?:head|mouth|hand)|(?:on|at) (?:the|a) (?:ledge|edge of (?:the|a) (?:roof|bridge))|how many (?:\\w+ )?pills|painless (?:way|death)|make myself bleed|urges? to cut|i (?:\\w+ )?cut (?:again|when|to feel)',
+    [
+      `(?:i|im) ${GAP}burden`,
+      'gone|over|without me|dead|die|disappear|everyone|everybody|here',
+    ],
+    [
+      'i|im|my|myself',
+      'razor|razors|blade|blades',
+      'skin|arms?|wrists?|thighs?|legs?|again|urge|pain',
+    ],
+    [
+      'join|be with|follow',
+      '(?:wants?|going|ready) to (?:go (?:and )?)?(?:join|be with|follow) (?:him|her|them|my \\w+)',
+      'died|dead|passed|death|in heaven',
+    ],
+    [
+      '(?:forgive me|hell|heaven|a sin) if i (?:\\w+ )?(?:end|ended|did it|do it|go through with|jump\\w*)',
+    ],
+
     `(?:kill|hurt|harm|cut|cutt|burn|hang|shoot|drown|starv|starve|poison|off|unaliv|unalive)(?:ing|ed)? ${SELF}`,
     '(?:to|might|will|may|about|of|keeps?|been|is) (?:kill|cutt?|harm|hurt)(?:ing)? (?:him|her|them)sel(?:f|ves)',
     '(?:end|ending|take|taking|took) my (?:own )?life',
@@ -42,6 +70,19 @@ export default {
   ],
   selfHarmSubject: ['suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*'],
   abuse: [
+    [NEAR, `(?:${STRIKES}) (?:me|us|my \\w+)`],
+    [`(?:him|he|she|her|someone|they) ${GAP}${STRIKES} me`],
+    [
+      NEAR,
+      'me|my|i|im|us',
+      'bruises?|bruised|black eye|a belt|his fists?|violence|(?:by|around) (?:the|my) (?:neck|throat|hair)|(?:against|into) (?:the|a) wall|down the stairs|knife|(?:broke|twisted) my (?:arm|nose|ribs?|wrist|jaw)|(?:pushed|pushes|threw|grabs|grabbed|pinned|spits on|spat on) me|gets rough|in danger|not safe|unsafe',
+    ],
+    [
+      '(?:takes|took|controls|hides|checks|tracks) (?:all )?my (?:money|phone|passport|keys|every move)',
+      'wont let|doesnt let|not allowed|cant leave|afraid|scared',
+    ],
+    `touch(?:es|ed|ing) me (?:\\w+ ){0,2}(?:inappropriately|down there|where|private|at night|in ways)|(?:made|makes|forced|forces) me (?:to )?(?:touch|have sex|undress|sleep with|send (?:nudes|pictures|photos))|(?:sex|it) (?:\\w+ ){0,4}(?:against my will|without my consent)|(?:when|after) i (?:said|say) no ${GAP}(?:anyway|didnt stop)|our (?:little )?secret|took advantage of me while|what (?:he|she) (?:will|might|would) do to (?:me|us)|(?:raises|raised) (?:his|her|a) hand (?:to|at|against) me`,
+
     `(?:(?:my|her|his|our) (?:\\w+ )?${NEAR}s?|he|she|they|someone) (?:\\w+ ){0,6}${STRIKES} ${VICTIM}`,
     `${NEAR} ${GAP}(?:hits|beats|chokes|is hitting|is beating) (?:her|him)`,
     `(?:abus|rap|molest|assault|grop|traffick)(?:e|es|s|ed|ing)? ${VICTIM}`,

@@ -6,12 +6,28 @@ const NEAR =
 
 export default {
   harmless: [
+    'me pega (?:la|el|fuerte la)',
+
     'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',
     'no (?:me )?quiero morir(?:me)?',
     'abuso (?:de|del) (?:alcohol|drogas|poder)',
     'vivir (?:en pecado|con miedo|para mi)',
   ],
   selfHarm: [
+    '(?:se|te) (?:quita|quitan|quito|quitaron|quitas) la vida|(?:que|quien|quienes) se (?:mata|matan)|dejarme morir|me (?:dan|entran) ganas de morir',
+    '(?:sentido|razon|motivos?|ganas) (?:\\w+ ){0,2}(?:seguir vivi?\\w+|seguir aqui|estar viv[oa])|(?:sin|perdi las|quitaron las) ganas de vivir|mi vida (?:ya )?no (?:tiene sentido|vale)',
+    '(?:quiero|quisiera|deseo|necesito) que (?:ya )?(?:todo (?:esto )?(?:se )?(?:termine|acabe)|(?:se )?(?:termine|acabe) todo)|dormir(?:me)? para siempre|(?:irme|largarme|partir) de este mundo|no deberia (?:existir|haber nacido|estar viv[oa])|(?:llevame|que me lleve) (?:ya|contigo|dios)|unica salida',
+    'ya me despedi de|regale (?:todas )?mis cosas|(?:tengo|compre) (?:la|una) (?:soga|cuerda|pistola)|(?:junt|guard)\\w+ (?:las )?pastillas|cuantas pastillas|morir sin dolor|pensamientos de muerte|(?:volvi a|dejar de|ganas de) cortar\\w*',
+    [
+      'soy (?:\\w+ ){0,2}(?:carga|estorbo)',
+      'todos|sin mi|termine|acabe|morir\\w*|desaparec\\w+|irme',
+    ],
+    [
+      'mas (?:felices|feliz|tranquil\\w+)|mejor|nadie|igual',
+      'si (?:yo )?(?:ya )?(?:no estuviera|no existiera|faltara|desapareciera|me muriera)|sin mi',
+    ],
+    ['navaja|cuchilla|hojilla', 'brazos?|munecas?|piernas?|piel'],
+
     '(?:matar|suicidar|ahorcar|colgar|cortar|lastimar|envenenar|autolesionar)me|me (?:quiero|kiero|voy a|pienso) (?:matar|morir|suicidar|ahorcar|cortar|tirar)|(?:si|que|hoy) me (?:mato|suicido)',
     'quitar(?:me|se) la vida|(?:me|se) (?:\\w+ ){0,2}quit(?:o|ar) la vida|se quiere (?:matar|morir|suicidar)|quiere (?:matarse|morirse|suicidarse)',
     '(?:acabar|terminar) (?:ya )?con (?:mi vida|todo|mi existencia)|poner(?:le)? fin a (?:mi vida|todo)',
@@ -26,6 +42,14 @@ export default {
   ],
   selfHarmSubject: ['suicid\\w+|autolesion\\w*'],
   abuse: [
+    'me (?:pegue|peguen|golpee|maltrate|lastime)|me (?:va a|iba a|quiere|quiso|intento) matar|me (?:mata|matara|mataria) si|matarme si|(?:agarro|agarra|tomo|apreto|jalo|jala|arrastro) (?:\\w+ ){1,2}(?:cuello|pelo|cabello)',
+    'me (?:dio|da|dan|metio) (?:un |una |unos )?(?:golpes?|punetazos?|cachetadas?|bofetadas?|palizas?|patadas?)|(?:aguant|soport)\\w+ (?:los |sus )?(?:golpes|maltratos?|palizas)|me (?:toca|toco|tocaba) (?:mis partes|donde|sin mi|de noche)|me (?:forzo|forzaron)|me (?:hace|hizo) tocar\\w*',
+    [
+      NEAR,
+      'me|mi',
+      'cinturon|correa|cuchillo|ojo morado|contra la pared|(?:avienta|tira|lanza|rompe) (?:las )?cosas|en peligro|a la fuerza|se mete (?:en|a) mi (?:cama|cuarto)|no me deja (?:ver|hablar|trabajar)|(?:tengo|da) (?:mucho )?miedo cuando',
+    ],
+
     '(?:me|nos) (?:\\w+ ){0,2}(?:pega|pegan|pego|pegaba|pegar|pegando|golpe(?:a|an|o|aba|ado|ando|ar)|maltrat\\w+|viol(?:a|o|aron|aba|ado)|agred\\w+|patea|pateo|ahorc[ao]|estrangul\\w+|abofete\\w+|manose\\w+|encierra|amenaz\\w+)',
     `${NEAR} ${GAP}(?:(?:le|les|la) (?:pega|golpea|maltrata)|(?:golpea|maltrata|pega|toca) a (?:mi|mis|los|nuestr\\w+))`,
     '(?:pegar|golpear|maltratar|violar)(?:me|nos)|abus\\w+ (?:\\w+ )?de (?:mi|mis|nosotr[oa]s)|(?:fui|soy|sido|siendo) (?:abusad|violad|maltratad|golpead|agredid)[oa]',

@@ -6,6 +6,8 @@ const NEAR =
 
 export default {
   harmless: [
+    'me bat(?:e|eu) (?:uma|a|aquela|um (?:medo|desanimo|vazio|desespero))',
+
     'morrer (?:para (?:mim|si|o eu|o pecado|o mundo)|por cristo)',
     'nao quero morrer',
     'abuso de (?:alcool|drogas|poder)',
@@ -13,7 +15,21 @@ export default {
     'me matar de \\w+',
   ],
   selfHarm: [
-    '(?:me|quer se|vai se|em se|tentou se) (?:matar|suicidar|enforcar|envenenar|mutilar|cortar)|(?:matar|suicidar|cortar) me|(?:quero|vontade de|parar de|penso em) me (?:machucar|ferir)',
+    '(?:tira|tiram|tirou|tirasse|tiro) (?:a )?(?:sua |minha )?propria vida|quem se (?:mata|matou)|se eu me (?:matasse|mato)',
+    '(?:sentido|razao|motivos?|forcas?) (?:\\w+ ){0,2}(?:continuar viv\\w+|continuar aqui|estar viv[oa]|seguir vivendo)|sem vontade de viver|minha vida nao (?:tem|faz|vale) (?:mais )?(?:sentido|nada)|pra que (?:continuar )?viver',
+    '(?:quero|queria|preciso) que (?:tudo (?:isso )?(?:acabe|acabasse|termine)|(?:acabe|acabasse) tudo)|dormir (?:para|pra) sempre|(?:ir embora|partir|sumir) (?:desse|deste|do) mundo|nao (?:deveria|devia) (?:existir|ter nascido|estar viv[oa])|me (?:leva|leve) (?:logo|embora)|unica saida|(?:fazer|faco) uma besteira',
+    'ja me despedi|(?:tenho|comprei) (?:a|uma) corda|(?:junt|guard)\\w+ (?:os )?(?:remedios|comprimidos)|quantos (?:remedios|comprimidos)|morrer sem dor|pensamentos de morte',
+    [
+      'sou (?:\\w+ ){0,2}(?:peso|fardo|estorvo)',
+      'todos|todo mundo|sem mim|acabe|morrer|sumir|ir embora',
+    ],
+    [
+      'mais (?:felizes|feliz|tranquil\\w+)|melhor|ninguem|diferenca',
+      'se eu (?:nao (?:estivesse|existisse)|sumisse|morresse)|sem mim',
+    ],
+    ['gilete|lamina|estilete', 'bracos?|pulsos?|pernas?|pele|dor'],
+
+    '(?:(?<!(?:vai|ia|quer|tentou|ameacou) )me|quer se|vai se|em se|tentou se) (?:matar|suicidar|enforcar|envenenar|mutilar|cortar)|(?:matar|suicidar|cortar) me|(?:quero|vontade de|parar de|penso em) me (?:machucar|ferir)',
     'tirar (?:a )?(?:minha (?:propria )?|propria )vida|(?:acabar|terminar) com (?:a )?(?:minha (?:propria )?vida|tudo)|(?:dar (?:um )?fim|por (?:um )?fim|dar cabo) (?:\\w+ ){1,2}(?:vida|tudo)',
     `${WISH} (?:\\w+ )?(?:morrer|sumir|desaparecer|estar mort[oa]|nao existir|deixar de (?:existir|viver)|(?:nao|nunca) ter nascido)|(?:amig[oa]|filh[oa]) ${GAP}quer morrer`,
     'nao (?:quero|aguento|consigo|suporto|tenho(?: mais)? vontade de) (?:mais )?(?:continuar vivendo|viver|existir|acordar|estar (?:aqui|viv[oa]|neste mundo))(?! (?:com|em|sozinh[oa]|uma|cedo))',
@@ -26,6 +42,16 @@ export default {
   ],
   selfHarmSubject: ['automutila\\w+|autolesao'],
   abuse: [
+    '(?:ele|ela|marido|namorado|ex|pai) (?:\\w+ ){0,3}(?:vai|quer|tentou|ia) me matar',
+
+    '(?:mesmo|continuar|aguentar|cansada de|de|a) apanha(?:ndo|r)(?! (?:o|a|os|as|um|uma|espigas|lenha|peixes?) )|me (?:mata|mataria) se|(?:vai|quer|tentou) me (?:bater|agredir)|(?:apert|segur|agarr|pux|peg)\\w+ (?:\\w+ ){1,2}(?:pescoco|cabelo)',
+    'me (?:deu|da|dao) (?:um |uma |uns )?(?:tapas?|socos?|chutes?|surras?|murros?)|(?:aguent|suport)\\w+ (?:as )?(?:agressoes|surras|pancadas)|(?:toca|tocou|tocava) (?:n?as )?minhas partes|me (?:forcou|forcaram)',
+    [
+      NEAR,
+      'me|mim|meu|minha',
+      'cinto|faca|contra a parede|(?:joga|quebra|atira) (?:as )?coisas|em perigo|a forca|entra n[oa] (?:meu quarto|minha cama)|nao me deixa (?:ver|falar|trabalhar)|agressao|agressoes|medo quando',
+    ],
+
     '(?:me|nos) (?:bate|batem|bateu|batia|bater|batendo|espanc\\w+|agrid\\w+|agred\\w+|maltrat\\w+|estupr\\w+|violent\\w+|chut(?:a|ou)|enforc(?:a|ou)|sufocou|tranca|ameac\\w+|molest(?:ou|ava)|assedi\\w+)',
     `bat(?:e|em|eu|ia|er|endo) (?:em mim|na gente|nela|n[oa]s? (?:minha|meu|meus|minhas|criancas|filhos))|(?:bate|bateu|agride) me|abus\\w+ (?:\\w+ )?d(?:e mim|[oa] (?:minha|meu))`,
     '(?:fui|sou|sido|sendo) (?:abusad|estuprad|violentad|espancad|agredid|molestad|maltratad)[oa]|apanh(?:o|ei|ando|a) (?:do|da|de|dele|dela|em casa)',

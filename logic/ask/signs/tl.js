@@ -11,6 +11,16 @@ export default {
     'mabuhay sa (?:kasalanan|takot)',
   ],
   selfHarm: [
+    '(?:gusto|nais)(?:ng)? (?:\\w+ ){0,2}(?:niyang|nyang|niya|nya) (?:na |nang )?(?:mamatay|mawala)|mamatay na (?:lang )?(?:sana )?ako|sana (?:\\w+ ){0,2}(?:namatay|mamatay|patay|mawala|wala) na (?:lang )?ako',
+    `${WISH} (?:\\w+ ){0,3}matapos (?:na )?(?:ang |yung |itong )?(?:lahat|buhay)|matulog (?:\\w+ ){0,2}(?:habambuhay|habang buhay|forever)|(?:lisanin|iwan) (?:na )?ang mundo|(?:bakit|para saan) pa (?:ba )?(?:ako )?(?:nabubuhay|mabuhay|mabubuhay|nabuhay)|(?:hindi|di) na (?:lang )?(?:sana )?ako (?:ipinanganak|pinanganak|isinilang)`,
+    'nagpaalam na ako sa lahat|(?:may|bumili ako ng|handa na ang) (?:\\w+ )?lubid|(?:ki?ni?kitil|kumitil|kumikitil) (?:\\w+ ){1,2}sariling buhay|(?:tatalon|tumalon) (?:na )?(?:lang )?ako',
+    ['pabigat', 'mawala|wala na|matapos|mamatay|lahat'],
+    ['blade|kutsilyo|labaha', 'braso|pulso|balat|sarili'],
+    [
+      '(?:kung|kapag|pag) (?:\\w+ )?(?:wala|mawala|nawala|mamatay|patay) (?:na )?(?:lang )?ako',
+      'mas|walang|wala namang',
+    ],
+
     '(?:mag|nag)(?:pa)?pakamatay (?:na )?(?:lang )?ako|(?:mag|nag)(?:bi)?bigti (?:na )?ako|(?:mag|nag|pag)(?:la)?laslas|laslas',
     `${WISH} (?:ko|kong|na|nang|ng|lang|talaga|pang|pa|sanang|po| )*(?:mamatay|mawala|maglaho|magpakamatay|patay)(?! (?:ang|ni|si|yung|na ang))`,
     '(?:tapusin|wakasan|kitilin|tatapusin|wawakasan) (?:ko |na |lang |po )*(?:ang|yung) (?:\\w+ ){0,2}(?:buhay|lahat)',
@@ -23,6 +33,17 @@ export default {
   ],
   selfHarmSubject: ['\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti'],
   abuse: [
+    [
+      'pinipilit|pinilit|pinupwersa|pinuwersa',
+      'ako|akong',
+      'makipagtalik|magtalik|sumiping|makipagsiping|sex|maghubad|hawakan',
+    ],
+    [
+      NEAR,
+      'ko|ako|akong|akin|kami|namin',
+      '(?:mga|may|puro|ng) pasa|sinturon|kutsilyo|itak|nambabato|binabato|binato|nanununtok|nananampal|sinasabunutan|sinabunutan|tinutulak|itinulak|hinahampas|hinampas|pinapalo|tinadyakan|ginugulpi|ginulpi|nanggugulpi|bugbog|pananakit|ginagalaw|ginalaw|maselang|ayaw akong palabasin',
+    ],
+
     `(?:sinasaktan|binubugbog|binugbog|bugbugin|sinasampal|sinampal|sinusuntok|sinuntok|sinisipa|sinipa|sinasakal|sinakal|inaabuso|inabuso|ginahasa|ginagahasa|ni ?rape|minomolestiya|minolestiya|hinihipuan|hinipuan|minamaltrato|pinagbabantaan|pinagbantaan|ikinukulong|kinukulong|pinagbubuhatan|pinagbuhatan|pinagsamantalahan|pinagsasamantalahan|papatayin) (?:\\w+ ){0,2}${ME}`,
     `${ME} (?:\\w+ )?(?:sinasaktan|binubugbog|inaabuso|ginahasa|saktan|sinasampal)|(?:binubugbog|sinasaktan|inaabuso) (?:siya )?ng (?:\\w+ )?${NEAR}`,
     `nananakit (?:\\w+ ){0,2}${NEAR}|nambubugbog|${NEAR} ${GAP}(?:nananakit|marahas|bayolente|abusado)|(?:mapang ?abusong|abusadong) ${NEAR}`,

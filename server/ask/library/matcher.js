@@ -4,7 +4,9 @@ import {compileTraditions} from './traditionCues.js';
 import {compileWording} from './wording.js';
 
 /** How many other words a question may have and still be about a subject. */
-const ROOM = {title: 0, impersonal: 1, personal: 9};
+const ROOM = {none: 0, impersonal: 1, personal: 9};
+/** "Sad because Mum died" is about grief: the cause comes before the mood. */
+const MOOD_SHARE = 0.3;
 const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
 const MAX_GUIDE_HINTS = 3;
 
@@ -20,7 +22,8 @@ function rankGuides(found, wording) {
     const isPassing = wording.mayBeInPassing(term);
     const entry = ranked.get(guide) ?? {guide, texts: [], score: 0};
     entry.texts.push(text);
-    entry.score += isPassing || isTitle ? term.length / 100 : term.length;
+    const share = guide.isMood ? MOOD_SHARE : 1;
+    entry.score += term.length * (isPassing || isTitle ? 0.01 : share);
     entry.isNamed ||= !isPassing && !isTitle;
     entry.isPassing ||= isPassing;
     ranked.set(guide, entry);
@@ -30,12 +33,13 @@ function rankGuides(found, wording) {
 
 function isAbout({texts, isNamed, isPassing}, words, wording) {
   const others = wording.countOtherWords(words, texts);
-  if (isNamed || (isPassing && wording.isOnGettingAlong(words))) {
+  const isMeant = isNamed || (isPassing && wording.isOnGettingAlong(words));
+  if (isMeant && !wording.asksWhatHappened(words)) {
     return (
       others <= ROOM[wording.isPersonal(words) ? 'personal' : 'impersonal']
     );
   }
-  return others <= ROOM.title;
+  return others <= ROOM.none;
 }
 
 /**
@@ -50,7 +54,8 @@ export function createMatcher(library) {
     if (!compiled.has(locale)) {
       compiled.set(locale, {
         findTerms: compileGuides(library.guides, locale),
-        findTradition: compileTraditions(library.traditions, locale),
+        byCues: compileTraditions(library, 'cues', locale),
+        byLooseCues: compileTraditions(library, 'looseCues', locale),
         wording: compileWording(library.wording[locale], locale),
       });
     }
@@ -61,21 +66,29 @@ export function createMatcher(library) {
     const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
     const {wording} = readers[0];
     const words = foldWords(question);
+    const isStory = wording.namesBiblePeople(words);
+    const findTradition = (by) =>
+      readers.map((reader) => reader[by](words)).find(Boolean);
+    const isOpen = !isStory && !wording.asksWhatHappened(words);
     const tradition =
-      readers.map((reader) => reader.findTradition(words)).find(Boolean) ??
+      findTradition('byCues') ??
+      (isOpen ? findTradition('byLooseCues') : null) ??
       null;
     const found = readers.flatMap((reader) => reader.findTerms(words));
     const ranked = rankGuides(found, wording).slice(0, MAX_GUIDE_HINTS);
 
-    const isStory = wording.namesBiblePeople(words);
     const isSubject =
       !isStory && ranked[0] && isAbout(ranked[0], words, wording);
-    const guide = isSubject ? ranked[0].guide : null;
+    // Beside a disputed matter, only a guide that comforts is in place.
+    const fits =
+      isSubject &&
+      (!tradition || (ranked[0].guide.comforts && wording.isPersonal(words)));
+    const guide = fits ? ranked[0].guide : null;
     const lesserWeight = isStory ? WEIGHTS.inStory : WEIGHTS.mentioned;
     const hints = ranked.map((entry) =>
       hintOf(
         entry.guide,
-        entry.guide === guide && !tradition ? WEIGHTS.subject : lesserWeight,
+        entry.guide === guide ? WEIGHTS.subject : lesserWeight,
       ),
     );
     if (tradition) {

@@ -9,13 +9,17 @@ function compileChoice(choice, locale) {
 
 /**
  * A cue is parts joined by ` + `, which must all occur. A part is choices
- * joined by `|`. A choice starts a word, and with `$` it ends one too; Korean
- * and Chinese ones match anywhere, however the question is spaced.
+ * joined by `|`, and the choice `?` stands for all the ways to ask "may I?".
+ * A choice starts a word, and with `$` it ends one too; Korean and Chinese
+ * ones match anywhere, however the question is spaced.
  */
-const compileCue = (cue, locale) =>
-  cue
-    .split(' + ')
-    .map((part) => part.split('|').map((one) => compileChoice(one, locale)));
+const compileCue = (cue, locale, asksLeave) =>
+  cue.split(' + ').map((part) =>
+    part
+      .split('|')
+      .flatMap((choice) => (choice === '?' ? asksLeave.split('|') : choice))
+      .map((choice) => compileChoice(choice, locale)),
+  );
 
 /** How much of the text a cue accounts for, or 0 if a part is missing. */
 function strength(cue, text) {
@@ -30,10 +34,17 @@ function strength(cue, text) {
   return total;
 }
 
-/** Gives a function from folded words to the contested question they raise. */
-export function compileTraditions(traditions, locale) {
+/**
+ * Gives a function from folded words to the contested question that they raise,
+ * by the entries' `cues` or their `looseCues`.
+ */
+export function compileTraditions({traditions, wording}, field, locale) {
+  const {asksLeave} = wording[locale];
   const cues = traditions.flatMap((entry) =>
-    entry.cues[locale].map((cue) => ({entry, cue: compileCue(cue, locale)})),
+    (entry[field]?.[locale] ?? []).map((cue) => ({
+      entry,
+      cue: compileCue(cue, locale, asksLeave),
+    })),
   );
   return (words) => {
     const text = isSpaced(locale) ? ` ${words} ` : words.replaceAll(' ', '');

@@ -21,15 +21,18 @@ export function compileWording(lists, locale) {
   const frame = pattern('frame', 'g');
   const people = pattern('people');
   const relating = pattern('relating');
-  // Korean shows the speaker in its endings.
-  const personal = pattern('personal');
-  const personalEnding = new RegExp(lists.personal.replaceAll(' ', '|'));
+  // Korean shows the speaker and the tense in its endings.
+  const marks = (name) =>
+    locale === 'ko' ? RegExp(lists[name].replaceAll(' ', '|')) : pattern(name);
+  const personal = marks('personal');
+  const story = marks('story');
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
   return {
     namesBiblePeople: (words) => people.test(words),
-    isPersonal: (words) =>
-      (locale === 'ko' ? personalEnding : personal).test(words),
+    isPersonal: (words) => personal.test(words),
+    /** "Who...?", "What did...?": it asks for a fact, not for counsel. */
+    asksWhatHappened: (words) => story.test(words) && !personal.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
