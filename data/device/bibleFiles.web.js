@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import {AppError} from '../../logic/AppError';
+import {sha256Of} from './browser/checksum';
 import {callWorker, startWorker} from './browser/storageWorker';
 import {openDatabase} from './sqlite';
 
@@ -12,13 +13,6 @@ export const listBibleFiles = async () =>
 export const openBibleFile = (name) => openDatabase(name, {readOnly: true});
 
 export const removeBibleFile = (name) => callWorker('remove', name);
-
-async function sha256Of(bytes) {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join(
-    '',
-  );
-}
 
 async function fetchBytes({url, sizeBytes, signal, onProgress}) {
   try {
