@@ -1,1 +1,10 @@
-export default [];
+import PlayerPage from '../../pages/Audio/PlayerPage';
+
+export default [
+  {
+    name: 'Player',
+    component: PlayerPage,
+    title: 'audioPage.title',
+    link: 'listen',
+  },
+];
