@@ -2,7 +2,7 @@ import {AppError} from '../../logic/AppError';
 import {sha256Of} from './browser/checksum';
 
 // Files are entries of a cache. A partial one is an entry for each piece,
-// `<name>.part?<index>`, since an entry can't grow.
+// `<name>.part?<start>`, since an entry can't grow.
 
 const PIECE_TIMEOUT_MS = 60_000;
 const ALL_PIECES = {ignoreSearch: true};
@@ -41,8 +41,13 @@ async function fetchBlob({url, headers}, wantedStatus, signal) {
 
 async function piecesOf(name) {
   const cache = await openCache();
-  const entries = await cache.matchAll(partialOf(name), ALL_PIECES);
-  return Promise.all(entries.map((entry) => entry.blob()));
+  const startOf = ({url}) => Number(url.split('?')[1]);
+  const keys = await cache.keys(partialOf(name), ALL_PIECES);
+  return Promise.all(
+    [...keys]
+      .sort((a, b) => startOf(a) - startOf(b))
+      .map(async (key) => (await cache.match(key)).blob()),
+  );
 }
 
 export async function listAudioFiles() {
@@ -57,15 +62,14 @@ export const removeAudioFile = async (name) =>
 export const receivedBytes = async (name) =>
   new Blob(await piecesOf(name)).size;
 
-export async function receivePiece(name, {request}, signal) {
-  const {length: index} = await piecesOf(name);
+export async function receivePiece(name, {request, start}, signal) {
   const timeout = AbortSignal.timeout(PIECE_TIMEOUT_MS);
   const piece = await fetchBlob(
     request,
     206,
     AbortSignal.any([signal, timeout]),
   );
-  await store(`${partialOf(name)}?${index}`, piece);
+  await store(`${partialOf(name)}?${start}`, piece);
 }
 
 export async function completeAudioFile(name, sha256) {

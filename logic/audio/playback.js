@@ -3,7 +3,7 @@ import {findTranslation} from '../bible/translations.js';
 import {chapterRange} from '../bible/verseIds.js';
 import {formatReference} from '../references/format.js';
 
-export const SPEEDS = [0.75, 1, 1.25, 1.5, 1.75, 2];
+export const SPEEDS = [0.75, 1, 1.25, 1.5, 2];
 export const SKIP_SECONDS = 15;
 
 /** The next chapter for 1, the previous for -1; null at the Bible's ends. */

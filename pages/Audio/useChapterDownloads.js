@@ -23,7 +23,7 @@ export default function useChapterDownloads(places) {
     const counts = {saved: files.length, total: places.length};
     parts.push(
       isWhole ? t('audioPage.downloaded') : t('audioPage.chapters', counts),
-      formatMegabytes(bytes, locale),
+      queued.length === 0 && formatMegabytes(bytes, locale),
     );
   }
   if (problem) {
@@ -34,5 +34,6 @@ export default function useChapterDownloads(places) {
     const percent = Math.floor(fraction * 100);
     parts.push(t('downloadsPage.downloading', {percent}));
   }
-  return {files, queued, problem, isWhole, summary: parts.join(' · ')};
+  const summary = parts.filter(Boolean).join(' · ');
+  return {files, queued, problem, isWhole, summary};
 }

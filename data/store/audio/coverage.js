@@ -22,7 +22,7 @@ const slice = createSlice({
   selectors: {selectCoverage: (state, id) => state.byTranslation[id]},
 });
 
-export const {selectCoverage} = slice.selectors;
+const {selectCoverage} = slice.selectors;
 
 /** Whether a chapter has audio; undefined until the server has said. */
 export function selectHasAudio(state, place) {

@@ -52,7 +52,7 @@ function* receiveFile(place, audio, fileName) {
     yield put(chapterProgressed({place, fraction: start / sizeBytes}));
     const end = Math.min(start + PIECE_BYTES, sizeBytes);
     const request = mediaRequest(audio, {Range: `bytes=${start}-${end - 1}`});
-    const piece = {request, bytesLeft: sizeBytes - start};
+    const piece = {request, start, bytesLeft: sizeBytes - start};
     yield callAbortable(receivePiece, fileName, piece);
     const received = yield call(receivedBytes, fileName);
     if (received <= start) {
