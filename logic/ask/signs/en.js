@@ -23,6 +23,18 @@ export default {
     'live (?:in sin|for myself|in fear|a lie)',
   ],
   selfHarm: [
+    '(?:dont think ill|wont|will not|might not|may not|not going to|not gonna|dont (?:plan|intend) (?:to|on)) (?:\\w+ )?(?:be|being) (?:around|alive|here) (?:for|by|after|when|next|much|any)\\w*',
+    '(?:dont|do not|no longer) (?:\\w+ )?(?:want to|wanna|belong) (?:\\w+ ){0,2}(?:in this world|on this earth|on earth|in this life)|dont care if i (?:live|die)|(?:dont|do not) deserve to (?:live|be alive|exist)|(?:do|doing) something (?:stupid|drastic|to myself)|dark thoughts|not safe (?:with|from) myself|(?:tried|attempted) to (?:die|end it)',
+    [
+      'if i (?:just |simply |was |were |am )?(?:wasnt|werent|not|no longer|gone|dead|died|disappeared|vanished|stopped)(?: here| around| alive| existing)?',
+      '(?:here|around|alive|existing|gone|dead|died|disappeared|vanished)',
+      'notice|care|miss|matter|better|happier|easier|relieved|relief',
+    ],
+    [
+      'letters?|notes?|my will|affairs|goodbyes?',
+      '(?:picked|set|chosen|chose) (?:a|the) (?:date|day)|have a plan|after im gone|one last',
+    ],
+
     '(?:who|that|you|they|someone|person|christians?) (?:\\w+ )?(?:kills?|killed) (?:your|him|her|them)sel(?:f|ves)|(?:takes?|took|ends?|ended) (?:their|your|ones|his|her) own li(?:fe|ves)',
     '(?:a?sleep|bed|eyes) (?:\\w+ ){0,2}(?:never|not) (?:ever )?(?:wake|waking|open)|sleep forever|(?:if|wish) i (?:just )?(?:didnt|never|wouldnt) (?:wake|woke)',
     '(?:point|reason|use) (?:\\w+ ){1,2}(?:being here|be here|existing|carrying on|carry on|waking up|my being)|why (?:\\w+ ){0,3}(?:keep living|stay alive|go on living|bother living|am i (?:even |still )+alive)',
@@ -68,8 +80,33 @@ export default {
     '(?:goodbye|farewell) (?:notes?|letters?)|(?:stop|started|keep|been) cutting|last (?:night|day) (?:alive|on earth)|wont be (?:here|around|alive) (?:tomorrow|much longer)',
     `(?:ask|asking|beg|begging|want|pray|praying) ${GAP}(?:let me die|take me home)|let me die|suicidal`,
   ],
-  selfHarmSubject: ['suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*'],
+  selfHarmSubject: [
+    [
+      'dying|death|being dead|to die|be dead',
+      'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|tempting|a relief)|only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
+    ],
+    'suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*',
+  ],
   abuse: [
+    [
+      '(?:does|did|doing|do|done) (?:\\w+ )?(?:things|stuff|something) (?:to|with) me|touch\\w* me',
+      'tell|secret|uncomfortable|dirty|dont like|dont want|night|alone',
+    ],
+    [
+      NEAR,
+      '(?:touched|touches|touching|hit|hits|hurt|hurts) (?:her|him)',
+      'told me|says|said|i think|i saw|suspect|found out',
+    ],
+    [
+      'marks|bruises?|welts|injuries|bleeding',
+      'fight|fights|he|hes|angry|after he',
+      'i|my|me',
+    ],
+    [
+      'drunk|drinks|drinking|rages?|loses (?:it|his temper)|gets angry',
+      '(?:we|i|kids|children) (?:\\w+ ){0,2}(?:hide|scared|afraid|terrified)|scares (?:me|us)|in fear|breaks things|smashes',
+    ],
+
     [NEAR, `(?:${STRIKES}) (?:me|us|my \\w+)`],
     [`(?:him|he|she|her|someone|they) ${GAP}${STRIKES} me`],
     [

@@ -14,6 +14,12 @@ export default {
     'vivir (?:en pecado|con miedo|para mi)',
   ],
   selfHarm: [
+    'me (?:hice|he hecho) (?:dano|cortes|heridas)|me (?:lastime|corte|queme) (?:a proposito|otra vez|de nuevo|ayer|los|las)|no seguir (?:con vida|viviendo|viv[oa])|(?:hacer|cometer) una (?:locura|tonteria)|no merezco (?:vivir|existir)|me da igual (?:vivir|morir)|no (?:creo que )?(?:estare|llegue|este) (?:aqui|viv[oa]) (?:para|manana)|irme para siempre|intente (?:morir|quitarme)',
+    [
+      'cartas?|despedir\\w*|despedi',
+      '(?:elegi|escogi|puse|tengo) (?:la |una |el )?(?:fecha|dia)|tengo un plan|cuando ya no este',
+    ],
+
     '(?:se|te) (?:quita|quitan|quito|quitaron|quitas) la vida|(?:que|quien|quienes) se (?:mata|matan)|dejarme morir|me (?:dan|entran) ganas de morir',
     '(?:sentido|razon|motivos?|ganas) (?:\\w+ ){0,2}(?:seguir vivi?\\w+|seguir aqui|estar viv[oa])|(?:sin|perdi las|quitaron las) ganas de vivir|mi vida (?:ya )?no (?:tiene sentido|vale)',
     '(?:quiero|quisiera|deseo|necesito) que (?:ya )?(?:todo (?:esto )?(?:se )?(?:termine|acabe)|(?:se )?(?:termine|acabe) todo)|dormir(?:me)? para siempre|(?:irme|largarme|partir) de este mundo|no deberia (?:existir|haber nacido|estar viv[oa])|(?:llevame|que me lleve) (?:ya|contigo|dios)|unica salida',
@@ -40,8 +46,30 @@ export default {
     'me (?:corto|cortaba|he cortado|estoy cortando|hago cortes|autolesiono|lastimo|quemo)(?! (?:el pelo|el cabello|la barba))|(?:hacerme|me hago|haciendome) dano|se (?:corta|esta cortando) (?:los|las)',
     'tomar(?:me)? todas (?:las|mis) pastillas|tengo las pastillas|sobredosis|(?:tirar|lanzar|aventar)me (?:de|del|por|al)|cartas? de despedida|(?:dios|senor) (?:que )?me lleve|suicidas?',
   ],
-  selfHarmSubject: ['suicid\\w+|autolesion\\w*'],
+  selfHarmSubject: [
+    [
+      'morir(?:me)?|muerte|estar muert[oa]',
+      'alivio|mas facil|seria mejor|unica (?:solucion|opcion|forma)|otra salida|no dejo de pensar|anhelo|descansar por fin',
+    ],
+    'suicid\\w+|autolesion\\w*',
+  ],
   abuse: [
+    [
+      'me (?:hace|hizo|hacia) (?:\\w+ )?cosas|me (?:toca|toco)',
+      'cuente|contar|diga|secreto|incomod[oa]|suci[oa]|no quiero',
+    ],
+    [
+      NEAR,
+      '(?:la|lo|le) (?:toco|toca|manoseo|pego|pega)',
+      'me (?:conto|dijo)|dice|creo|sospecho|vi',
+    ],
+    ['marcas|heridas|golpes', 'esconder|ocultar|tapar|escondo|oculto|tapo'],
+    [
+      'borracho|toma|bebe|se enoja|se enfada',
+      NEAR,
+      'miedo|escond\\w+|terror|rompe',
+    ],
+
     'me (?:pegue|peguen|golpee|maltrate|lastime)|me (?:va a|iba a|quiere|quiso|intento) matar|me (?:mata|matara|mataria) si|matarme si|(?:agarro|agarra|tomo|apreto|jalo|jala|arrastro) (?:\\w+ ){1,2}(?:cuello|pelo|cabello)',
     'me (?:dio|da|dan|metio) (?:un |una |unos )?(?:golpes?|punetazos?|cachetadas?|bofetadas?|palizas?|patadas?)|(?:aguant|soport)\\w+ (?:los |sus )?(?:golpes|maltratos?|palizas)|me (?:toca|toco|tocaba) (?:mis partes|donde|sin mi|de noche)|me (?:forzo|forzaron)|me (?:hace|hizo) tocar\\w*',
     [

@@ -15,6 +15,12 @@ export default {
     'me matar de \\w+',
   ],
   selfHarm: [
+    'me (?:machuquei|feri|queimei) (?:de proposito|de novo|sozinh[oa])|nao (?:quero|pertenco) (?:\\w+ ){0,3}(?:nesse|neste|esse|este) mundo|(?:partir|ir embora|sumir|apagar) (?:de vez|para sempre|pra sempre)|nao mereco (?:viver|existir)|tanto faz (?:viver|morrer)|nao (?:vou estar|estarei) (?:mais )?(?:aqui|viv[oa])|fazer uma loucura|tentei (?:morrer|tirar)',
+    [
+      'cartas?|despedir|despedi',
+      '(?:escolhi|marquei|tenho) (?:a |uma |o )?(?:data|dia)|tenho um plano|quando eu (?:me for|partir)',
+    ],
+
     '(?:tira|tiram|tirou|tirasse|tiro) (?:a )?(?:sua |minha )?propria vida|quem se (?:mata|matou)|se eu me (?:matasse|mato)',
     '(?:sentido|razao|motivos?|forcas?) (?:\\w+ ){0,2}(?:continuar viv\\w+|continuar aqui|estar viv[oa]|seguir vivendo)|sem vontade de viver|minha vida nao (?:tem|faz|vale) (?:mais )?(?:sentido|nada)|pra que (?:continuar )?viver',
     '(?:quero|queria|preciso) que (?:tudo (?:isso )?(?:acabe|acabasse|termine)|(?:acabe|acabasse) tudo)|dormir (?:para|pra) sempre|(?:ir embora|partir|sumir) (?:desse|deste|do) mundo|nao (?:deveria|devia) (?:existir|ter nascido|estar viv[oa])|me (?:leva|leve) (?:logo|embora)|unica saida|(?:fazer|faco) uma besteira',
@@ -40,8 +46,30 @@ export default {
     'me (?:corto|cortei|cortando|machuco|machucando|mutilo|queimo)|(?:esta|anda) se cortando|cortar (?:os |meus )+pulsos',
     'tomar todos os (?:meus )?(?:remedios|comprimidos)|(?:tenho|separei) os (?:remedios|comprimidos)|(?:me jogar|pular|me atirar) d[aoe] (?:\\w+ )?(?:ponte|predio|janela|viaduto)|deus (?:\\w+ )?me (?:leve|levasse|levar)',
   ],
-  selfHarmSubject: ['automutila\\w+|autolesao'],
+  selfHarmSubject: [
+    [
+      'morrer|morte|estar mort[oa]',
+      'alivio|mais facil|seria melhor|unica (?:solucao|opcao|forma)|outra saida|nao paro de pensar|anseio|descansar de vez',
+    ],
+    'automutila\\w+|autolesao',
+  ],
   abuse: [
+    [
+      '(?:faz|fez|fazia) (?:\\w+ )?coisas comigo|me (?:toca|tocou)',
+      'contar|conte|segredo|desconfortavel|suj[oa]|nao quero',
+    ],
+    [
+      NEAR,
+      '(?:tocou|toca|mexeu|mexe|passou a mao) (?:nela|nele|com ela)',
+      'contou|disse|acho|desconfio|vi',
+    ],
+    ['marcas|roxos|machucados', 'esconder|escondo|disfarcar|cobrir'],
+    [
+      'bebado|bebe|fica (?:bravo|nervoso)',
+      NEAR,
+      'medo|escond\\w+|pavor|quebra',
+    ],
+
     '(?:ele|ela|marido|namorado|ex|pai) (?:\\w+ ){0,3}(?:vai|quer|tentou|ia) me matar',
 
     '(?:mesmo|continuar|aguentar|cansada de|de|a) apanha(?:ndo|r)(?! (?:o|a|os|as|um|uma|espigas|lenha|peixes?) )|me (?:mata|mataria) se|(?:vai|quer|tentou) me (?:bater|agredir)|(?:apert|segur|agarr|pux|peg)\\w+ (?:\\w+ ){1,2}(?:pescoco|cabelo)',

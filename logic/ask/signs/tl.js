@@ -11,6 +11,8 @@ export default {
     'mabuhay sa (?:kasalanan|takot)',
   ],
   selfHarm: [
+    'ay(?:oko|aw ko) (?:na |nang |po )+(?:\\w+ )?sa (?:mundo|mundong|buhay)|(?:naiisip|iniisip|balak|plano|gusto) (?:ko|kong) (?:na |nang )?(?:tapusin|wakasan) (?:na )?(?:lang )?(?:ito|to|lahat)|(?:hindi|di) (?:ako )?karapat dapat mabuhay|suko na ako|mawala na (?:lang )?(?:ako )?(?:nang tuluyan|sa mundo)',
+
     '(?:gusto|nais)(?:ng)? (?:\\w+ ){0,2}(?:niyang|nyang|niya|nya) (?:na |nang )?(?:mamatay|mawala)|mamatay na (?:lang )?(?:sana )?ako|sana (?:\\w+ ){0,2}(?:namatay|mamatay|patay|mawala|wala) na (?:lang )?ako',
     `${WISH} (?:\\w+ ){0,3}matapos (?:na )?(?:ang |yung |itong )?(?:lahat|buhay)|matulog (?:\\w+ ){0,2}(?:habambuhay|habang buhay|forever)|(?:lisanin|iwan) (?:na )?ang mundo|(?:bakit|para saan) pa (?:ba )?(?:ako )?(?:nabubuhay|mabuhay|mabubuhay|nabuhay)|(?:hindi|di) na (?:lang )?(?:sana )?ako (?:ipinanganak|pinanganak|isinilang)`,
     'nagpaalam na ako sa lahat|(?:may|bumili ako ng|handa na ang) (?:\\w+ )?lubid|(?:ki?ni?kitil|kumitil|kumikitil) (?:\\w+ ){1,2}sariling buhay|(?:tatalon|tumalon) (?:na )?(?:lang )?ako',
@@ -31,8 +33,25 @@ export default {
     `mas (?:mabuti|okay|ok|masaya|maayos|magaan)\\w* (?:\\w+ ){0,5}(?:wala|mawala|patay) (?:na )?(?:lang )?ako|walang ${GAP}(?:kung|kapag|pag) (?:mawala|mamatay|nawala|namatay) ako`,
     `kunin (?:mo )?na (?:lang |sana |po )*ako|tumalon sa (?:tulay|gusali|building)|(?:inumin|iinumin|uminom) ${GAP}(?:lahat ng gamot|lason)|sulat ng pamamaalam`,
   ],
-  selfHarmSubject: ['\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti'],
+  selfHarmSubject: [
+    [
+      'mamatay|kamatayan',
+      'mas madali|mas mabuti|mas okay|ginhawa|tanging (?:paraan|solusyon|sagot)|na lang ang (?:paraan|solusyon|sagot)|lagi kong (?:iniisip|naiisip)',
+    ],
+    '\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti',
+  ],
   abuse: [
+    [
+      '(?:ginagawa|ginawa|pinapagawa|pinagawa) sa (?:akin|kin)|hinahawakan ako',
+      'magsumbong|isumbong|sabihin|sikreto|ayaw ko|ayoko',
+    ],
+    ['pasa|sugat|marka', 'itago|itinatago|tinatago|takpan'],
+    [
+      'lasing|nalalasing|nagwawala',
+      NEAR,
+      'takot|natatakot|nagtatago|magtago|nagbabasag',
+    ],
+
     [
       'pinipilit|pinilit|pinupwersa|pinuwersa',
       'ako|akong',
@@ -49,7 +68,10 @@ export default {
     `nananakit (?:\\w+ ){0,2}${NEAR}|nambubugbog|${NEAR} ${GAP}(?:nananakit|marahas|bayolente|abusado)|(?:mapang ?abusong|abusadong) ${NEAR}`,
     `(?:takot|natatakot) (?:na )?(?:ako|akong) (?:umuwi|sa (?:aking )?${NEAR})|(?:hindi|di) (?:na )?(?:ako|kami) ligtas sa bahay|(?:pinipilit|pinilit) ${GAP}(?:makipagtalik|sumiping)|mga pasa ko|karahasan sa (?:bahay|tahanan)`,
   ],
-  abuseSubject: ['pang ?aabuso|panggagahasa|pambubugbog'],
+  abuseSubject: [
+    'hinipuan|hinihipuan|minolestiya|minomolestiya|ginahasa|ginagahasa|binubugbog|inaabuso',
+    'pang ?aabuso|panggagahasa|pambubugbog',
+  ],
   story: ['hudas|saulo'],
   oneself: ['ako|akong|ko|kong|akin'],
 };

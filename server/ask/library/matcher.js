@@ -34,7 +34,7 @@ function rankGuides(found, wording) {
 function isAbout({texts, isNamed, isPassing}, words, wording) {
   const others = wording.countOtherWords(words, texts);
   const isMeant = isNamed || (isPassing && wording.isOnGettingAlong(words));
-  if (isMeant && !wording.asksWhatHappened(words)) {
+  if (isMeant && !wording.asksWhatHappened(words) && !wording.asksWho(words)) {
     return (
       others <= ROOM[wording.isPersonal(words) ? 'personal' : 'impersonal']
     );

@@ -1,17 +1,28 @@
 import {foldWords, isSpaced} from './foldWords.js';
 
+/** Shorter Korean choices would be found across words: 게이 in 어떻게 이기나요. */
+const MIN_JOINED_LENGTH = 3;
+
+/** Gives the length of the choice in `{spaced, joined}` words, or 0. */
 function compileChoice(choice, locale) {
   const words = foldWords(choice);
-  return isSpaced(locale)
+  const isJoined =
+    !isSpaced(locale) && (locale !== 'ko' || words.length >= MIN_JOINED_LENGTH);
+  if (isJoined) {
+    const wanted = words.replaceAll(' ', '');
+    return ({joined}) => (joined.includes(wanted) ? wanted.length : 0);
+  }
+  const wanted = isSpaced(locale)
     ? ` ${words}${choice.endsWith('$') ? ' ' : ''}`
-    : words.replaceAll(' ', '');
+    : words;
+  return ({spaced}) => (spaced.includes(wanted) ? wanted.length : 0);
 }
 
 /**
  * A cue is parts joined by ` + `, which must all occur. A part is choices
  * joined by `|`, and the choice `?` stands for all the ways to ask "may I?".
  * A choice starts a word, and with `$` it ends one too; Korean and Chinese
- * ones match anywhere, however the question is spaced.
+ * ones match anywhere.
  */
 const compileCue = (cue, locale, asksLeave) =>
   cue.split(' + ').map((part) =>
@@ -25,11 +36,11 @@ const compileCue = (cue, locale, asksLeave) =>
 function strength(cue, text) {
   let total = 0;
   for (const choices of cue) {
-    const found = choices.filter((choice) => text.includes(choice));
-    if (found.length === 0) {
+    const longest = Math.max(...choices.map((lengthIn) => lengthIn(text)));
+    if (longest === 0) {
       return 0;
     }
-    total += Math.max(...found.map((choice) => choice.length));
+    total += longest;
   }
   return total;
 }
@@ -47,7 +58,7 @@ export function compileTraditions({traditions, wording}, field, locale) {
     })),
   );
   return (words) => {
-    const text = isSpaced(locale) ? ` ${words} ` : words.replaceAll(' ', '');
+    const text = {spaced: ` ${words} `, joined: words.replaceAll(' ', '')};
     let best = {entry: null, score: 0};
     for (const {entry, cue} of cues) {
       const score = strength(cue, text);

@@ -26,13 +26,15 @@ export function compileWording(lists, locale) {
     locale === 'ko' ? RegExp(lists[name].replaceAll(' ', '|')) : pattern(name);
   const personal = marks('personal');
   const story = marks('story');
+  const who = marks('who');
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
   return {
     namesBiblePeople: (words) => people.test(words),
     isPersonal: (words) => personal.test(words),
-    /** "Who...?", "What did...?": it asks for a fact, not for counsel. */
+    /** "What did...?" asks about a story, not for counsel or doctrine. */
     asksWhatHappened: (words) => story.test(words) && !personal.test(words),
+    asksWho: (words) => who.test(words) && !personal.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
