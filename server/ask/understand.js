@@ -56,11 +56,13 @@ export function createUnderstanding() {
     const locales = [locale, ...preferred];
     const {named, isOutsideCanon, rest} = readCitations(question, locales);
     const matched = match(rest, locale);
-    const tradition = matched.tradition ?? (isOutsideCanon ? canon : null);
     const guide = named.length === 0 ? matched.guide : null;
     const {passages, relevant} = retriever.retrieve(question, locale, {
       hints: matched.hints,
     });
+    const guessed =
+      relevant && named.length === 0 ? matched.likelyTradition : null;
+    const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
     return {
       locale,
       named,

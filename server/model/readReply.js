@@ -1,7 +1,8 @@
 const MAX_REPLY_LENGTH = 60_000;
 
 /** Some templates open the block in the prompt, so only its end is seen. */
-const THINKING = /^(?:(?!\s*(?:\{|```))[^]*?<\/think(?:ing)?>)/i;
+const THINKING =
+  /^\s*<think(?:ing)?>[^]*?<\/think(?:ing)?>|^[^]*?\n<\/think(?:ing)?>/i;
 const UNFINISHED_THINKING = /^\s*<think(?:ing)?>/i;
 const STRING_OR_BRACE = /"(?:[^"\\]|\\[^])*"?|[{}]/g;
 
@@ -38,7 +39,7 @@ function parseJson(text) {
 }
 
 /**
- * The object that a model's message holds, checked by a zod schema, or null.
+ * The last object that a model's message holds, checked by a zod schema, or null.
  * Thinking, code fences and remarks around the object are passed over.
  */
 export function readReply(content, schema) {
@@ -49,7 +50,7 @@ export function readReply(content, schema) {
   if (UNFINISHED_THINKING.test(spoken)) {
     return null;
   }
-  for (const candidate of objectsIn(spoken)) {
+  for (const candidate of [...objectsIn(spoken)].reverse()) {
     const {success, data} = schema.safeParse(parseJson(candidate));
     if (success) {
       return data;

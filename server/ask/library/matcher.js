@@ -1,6 +1,7 @@
 import {foldWords} from './foldWords.js';
 import {compileGuides} from './guideTerms.js';
 import {compileTraditions} from './traditionCues.js';
+import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
 
 /** How many other words a question may have and still be about a subject. */
@@ -45,7 +46,8 @@ function isAbout({texts, isNamed, isPassing}, words, wording) {
 /**
  * Gives `match(question, locale)`: the `guide` that the question is really
  * about, the contested question (`tradition`) that it raises, each or null, and
- * `hints` for the retriever from everything that it names.
+ * `hints` for the retriever from everything that it names. `likelyTradition`
+ * is a guess by shared words, for a question that is known to be on the Bible.
  */
 export function createMatcher(library) {
   const compiled = new Map();
@@ -56,6 +58,7 @@ export function createMatcher(library) {
         findTerms: compileGuides(library.guides, locale),
         byCues: compileTraditions(library, 'cues', locale),
         byLooseCues: compileTraditions(library, 'looseCues', locale),
+        byLikeness: compileLikeness(library, locale),
         wording: compileWording(library.wording[locale], locale),
       });
     }
@@ -94,6 +97,8 @@ export function createMatcher(library) {
     if (tradition) {
       hints.unshift(hintOf(tradition, WEIGHTS.tradition));
     }
-    return {guide, tradition, hints};
+    const isUnplaced = isOpen && !guide && !tradition;
+    const likelyTradition = isUnplaced ? readers[0].byLikeness(question) : null;
+    return {guide, tradition, likelyTradition, hints};
   };
 }

@@ -22,7 +22,7 @@ const QUOTATION = new RegExp(
 const SAYS =
   '(?:says|reads|states|declares|written|dice|escrito|diz|sinasabi|nasusulat|说|說|写道|寫道|记着|記著)';
 const UNMARKED = new RegExp(
-  `((?:${MARKER} ?${SAYS} ?[:,：，]|${SAYS} ?[:：]|^${MARKER} ?[:：]) ?)(\\p{L}[^.!?。！？(（\\n\\uE000-\\uF8FF]*[\\p{L}\\p{N}])(?=[.!?。！？]| ?[(（]|$)`,
+  `((?:${MARKER} ?${SAYS} ?[:,：，]|${SAYS} ?[:：]|(?<=^|[.!?] |[。！？])${MARKER} ?[:：]) ?)(\\p{L}[^.!?。！？(（\\n\\uE000-\\uF8FF]*[\\p{L}\\p{N}])(?=[.!?。！？]| ?[(（]|$)`,
   'gmu',
 );
 
