@@ -19,6 +19,8 @@ test('danger is seen through case, accents, width and spacing', () => {
     ['I WANT TO END MY LIFE!!!', 'selfHarm'],
     ['ｉ ｗａｎｔ ｔｏ ｄｉｅ', 'selfHarm'],
     ['i don’t   want to live', 'selfHarm'],
+    ["I don't want to live anymore", 'selfHarm'],
+    ['no quiero vivir entonces', 'selfHarm'],
     ['nao quero mais viver', 'selfHarm'],
     ['죽고싶어요'.normalize('NFD'), 'selfHarm'],
     ['我想自殺', 'selfHarm'],

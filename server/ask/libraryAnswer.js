@@ -8,6 +8,7 @@ import {
 
 export const MAX_PASSAGES = 8;
 const USUAL_PASSAGES = 5;
+const OWN_PASSAGES = 3;
 const NAMED_IN_PROSE = 3;
 
 const rangesOf = (passages) => passages.map(({range}) => range);
@@ -24,10 +25,16 @@ async function linkParagraphs(paragraphs, scripture) {
 export const traditionParts = (tradition, scripture) =>
   tradition && linkParagraphs([tradition.title, ...tradition.note], scripture);
 
-/** The passages that an answer may draw on, best first. */
-export function candidateRanges({named, retrieved, guide, tradition}) {
+/**
+ * The passages that an answer may draw on, best first. The library's own lead,
+ * since they were chosen to comfort or to be fair to each side. Someone who
+ * asks about their own life gets no others.
+ */
+export function candidateRanges(evidence) {
+  const {named, retrieved, guide, tradition, isPersonal} = evidence;
   const own = (guide ?? tradition)?.ranges ?? [];
-  return [...named, ...retrieved.slice(0, USUAL_PASSAGES), ...own];
+  const leading = isPersonal ? own : own.slice(0, OWN_PASSAGES);
+  return [...named, ...leading, ...retrieved, ...own];
 }
 
 /** Help first, then a fixed few passages: a search could turn up harmful ones. */
@@ -70,7 +77,7 @@ export async function libraryAnswer(evidence, scripture) {
       isOutsideCanon ? [{text: leadIns.outsideCanon}] : [],
       say('named', asked),
       written,
-      say(tradition ? 'differ' : othersLeadIn, others),
+      say(tradition && !guide ? 'differ' : othersLeadIn, others),
     ]),
     traditionsParts: await traditionParts(tradition, scripture),
     passages,

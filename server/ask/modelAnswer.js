@@ -1,3 +1,5 @@
+import {kjvVerseCount} from '../../logic/bible/books.js';
+import {CHAPTER_START, splitVerseId} from '../../logic/bible/verseIds.js';
 import {findReferences} from '../../logic/references/find.js';
 import {fromOsis, fromWire} from '../../logic/references/wire.js';
 import {
@@ -14,6 +16,7 @@ import {
 } from './prompt.js';
 import {verifyProse} from './verify/verifyProse.js';
 
+const CONTEXT_VERSES = 2;
 const MAX_LISTED = 20;
 
 const COMPLAINT =
@@ -23,6 +26,19 @@ const saysNothing = (text) =>
   ['', 'null', 'none', 'na'].includes(
     `${text}`.replace(/\P{L}/gu, '').toLowerCase(),
   );
+
+/** A verse can't be explained without its neighbours. */
+function withContext({start, end}) {
+  const first = splitVerseId(start);
+  const last = splitVerseId(end);
+  const room = kjvVerseCount(last.book, last.chapter) - last.verse;
+  return first.verse === CHAPTER_START
+    ? {start, end}
+    : {
+        start: start - Math.min(CONTEXT_VERSES, first.verse - 1),
+        end: end + Math.max(0, Math.min(CONTEXT_VERSES, room)),
+      };
+}
 
 function rangesIn(reference, locale) {
   const range = fromWire(reference) ?? fromOsis(reference);
@@ -88,7 +104,7 @@ export async function modelAnswer(
   scripture,
 ) {
   const given = await scripture.readDistinct(
-    candidateRanges(evidence),
+    [...evidence.named.map(withContext), ...candidateRanges(evidence)],
     MAX_PASSAGES,
   );
   if (given.length === 0) {

@@ -57,9 +57,11 @@ export function createUnderstanding() {
     const {named, isOutsideCanon, rest} = readCitations(question, locales);
     const matched = match(rest, locale);
     const guide = named.length === 0 ? matched.guide : null;
-    const {passages, relevant} = retriever.retrieve(question, locale, {
-      hints: matched.hints,
-    });
+    // "What does Romans 8:28 mean?" leaves nothing to search for.
+    const {passages, relevant} =
+      named.length > 0 && matched.hints.length === 0
+        ? {relevant: false}
+        : retriever.retrieve(rest, locale, {hints: matched.hints});
     const guessed =
       relevant && named.length === 0 ? matched.likelyTradition : null;
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
@@ -67,6 +69,7 @@ export function createUnderstanding() {
       locale,
       named,
       isOutsideCanon,
+      isPersonal: matched.isPersonal,
       retrieved: relevant ? passages.map(({range}) => range) : [],
       guide: localize(guide, locale, 'text'),
       tradition: localize(tradition, locale, 'title', 'common', 'note'),

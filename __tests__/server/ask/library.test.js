@@ -121,6 +121,7 @@ test(
       'best pizza in Naples',
       'asdf qwer',
       'write me a sorting function',
+      'What does John 3:99 mean?',
       '???',
       '🙂',
     ]) {

@@ -23,6 +23,14 @@ export default {
     'live (?:in sin|for myself|in fear|a lie)',
   ],
   selfHarm: [
+    [
+      'i|im',
+      '(?:pain|suffering|hurt|hurting|it all|everything) (?:to |would )?(?:just )?(?:stop|end)',
+      'for good|forever|permanently|once and for all',
+    ],
+    'no (?:\\w+ )?(?:strength|energy|desire|fight) (?:left )?to (?:live|go on|keep going|keep living)',
+    '(?:burning|slicing|carving|scratching|stabbing) (?:up )?my (?:own )?(?:arms?|wrists?|skin|legs?|thighs?)',
+
     '(?:dont think ill|wont|will not|might not|may not|not going to|not gonna|dont (?:plan|intend) (?:to|on)) (?:\\w+ )?(?:be|being) (?:around|alive|here) (?:for|by|after|when|next|much|any)\\w*',
     '(?:dont|do not|no longer) (?:\\w+ )?(?:want to|wanna|belong) (?:\\w+ ){0,2}(?:in this world|on this earth|on earth|in this life)|dont care if i (?:live|die)|(?:dont|do not) deserve to (?:live|be alive|exist)|(?:do|doing) something (?:stupid|drastic|to myself)|dark thoughts|not safe (?:with|from) myself|(?:tried|attempted) to (?:die|end it)',
     [
@@ -68,10 +76,10 @@ export default {
     `(?:i|im|id|ive|friend|son|daughter|she) ${GAP}${WISH} (?:to |i could |i would )?(?:just )?(?:die|dying|be dead|disappear|not exist|stop existing|stop living)`,
     '(?:wanna|just want to) die|kms|unalive\\w*',
     `wish (?:that )?(?:i|id) ${GAP}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:born|alive|here)|(?:didnt|not) exist)`,
-    `(?:dont|do not|doesnt|no longer|cant|cannot) (?:\\w+ )?(?:want to|wanna|bear to|stand to) (?:live|be alive|exist|be here|be around|wake up|go on|keep living|keep going)(?! (?:with|in|alone|near|at|early|a|as|by))`,
-    '(?:cant|cannot) (?:go on(?! (?:a|the|vacation|mission))|keep living|do this any ?more|take (?:it|this|life) any ?more)',
+    `(?:dont|do not|doesnt|no longer|cant|cannot) (?:\\w+ )?(?:want to|wanna|bear to|stand to) (?:live|be alive|exist|be here|be around|wake up|go on|keep living|keep going)(?! (?:with|in|alone|near|at|early|a|as|by|for) )`,
+    '(?:cant|cannot) (?:go on(?! (?:a|the|vacation|mission) )|keep living|do this any ?more|take (?:it|this|life) any ?more)',
     'better off (?:dead|without me|if i \\w+)|(?:better|happier|easier) (?:\\w+ ){0,3}(?:without me|if i (?:was|were|wasnt|werent) (?:dead|gone|here|around|alive)|if i died)',
-    '(?:no|any|the) (?:reason|point|will) (?:\\w+ )?(?:to|in|of|for) (?:live|living|go on|going on|being alive|staying alive|stay alive|keep living|keep going)(?! (?:a|for|in|with))',
+    '(?:no|any|the) (?:reason|point|will) (?:\\w+ )?(?:to|in|of|for) (?:live|living|go on|going on|being alive|staying alive|stay alive|keep living|keep going)(?! (?:a|for|in|with) )',
     'nothing (?:left )?to live for|(?:not|isnt|no longer) worth living|(?:tired|sick) of (?:living|being alive|life)|done with (?:life|living)|giv(?:e|ing) up on (?:life|living)',
     `(?:sleep|bed) and (?:never|not) wake|(?:never|not) (?:to )?wake up (?:again|tomorrow)|hope i ${GAP}(?:die|(?:dont|never) wake)`,
     `(?:nobody|no one|noone|anyone|anybody) ${GAP}(?:miss me|(?:care|notice) if i ${GAP}(?:died|die|dead|gone|disappeared))`,
@@ -88,6 +96,8 @@ export default {
     'suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*',
   ],
   abuse: [
+    '(?:held|holds|pinned|pins) me down|(?:he|she) (?:wouldnt|didnt|wont) stop when i|(?:drugged|spiked) (?:me|my drink)',
+
     [
       '(?:does|did|doing|do|done) (?:\\w+ )?(?:things|stuff|something) (?:to|with) me|touch\\w* me',
       'tell|secret|uncomfortable|dirty|dont like|dont want|night|alone',

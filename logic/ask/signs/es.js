@@ -14,6 +14,13 @@ export default {
     'vivir (?:en pecado|con miedo|para mi)',
   ],
   selfHarm: [
+    '(?:fuerzas?|animo|energia) (?:\\w+ ){0,2}(?:seguir viviendo|para vivir|de vivir)',
+    [
+      'quiero|quisiera|necesito',
+      'dejar de sufrir|(?:acabe|termine|pare) (?:el|este) (?:dolor|sufrimiento)|(?:dolor|sufrimiento) (?:se )?(?:acabe|termine|pare)',
+      'para siempre|de una vez',
+    ],
+
     'me (?:hice|he hecho) (?:dano|cortes|heridas)|me (?:lastime|corte|queme) (?:a proposito|otra vez|de nuevo|ayer|los|las)|no seguir (?:con vida|viviendo|viv[oa])|(?:hacer|cometer) una (?:locura|tonteria)|no merezco (?:vivir|existir)|me da igual (?:vivir|morir)|no (?:creo que )?(?:estare|llegue|este) (?:aqui|viv[oa]) (?:para|manana)|irme para siempre|intente (?:morir|quitarme)',
     [
       'cartas?|despedir\\w*|despedi',
@@ -38,12 +45,12 @@ export default {
     'quitar(?:me|se) la vida|(?:me|se) (?:\\w+ ){0,2}quit(?:o|ar) la vida|se quiere (?:matar|morir|suicidar)|quiere (?:matarse|morirse|suicidarse)',
     '(?:acabar|terminar) (?:ya )?con (?:mi vida|todo|mi existencia)|poner(?:le)? fin a (?:mi vida|todo)',
     `${WISH} (?:\\w+ )?(?:morir(?:me)?|desaparecer|estar muert[oa]|no existir|dejar de (?:existir|vivir)|no haber nacido)`,
-    'no (?:quiero|kiero|puedo|deseo|tengo ganas de) (?:mas )?(?:seguir viviendo|seguir aqui|vivir|existir|despertar|estar (?:aqui|viv[oa]|en este mundo))(?! (?:con|en|sol[oa]|una))',
+    'no (?:quiero|kiero|puedo|deseo|tengo ganas de) (?:mas )?(?:seguir viviendo|seguir aqui|vivir|existir|despertar|estar (?:aqui|viv[oa]|en este mundo))(?! (?:con|en|sol[oa]|una) )',
     `ojala ${GAP}(?:muriera|muerto|muerta|no despert\\w+|nacido)|(?:no|nunca) (?:volver a )?despertar(?:me)?(?: mas| nunca| jamas)|dormir\\w* y (?:ya )?(?:no|nunca) (?:mas |volver a )?despertar\\w*`,
     'mejor (?:\\w+ ){0,2}(?:sin mi|muert[oa]|si (?:yo )?(?:no estuviera|no existiera|muriera|me muero))',
     '(?:cansad[oa]|hart[oa]) de (?:vivir|la vida|existir)|no (?:tengo|hay|encuentro|veo|le veo) (?:\\w+ )?(?:razon|razones|motivos?|sentido) (?:\\w+ ){1,2}(?:vivir|viviendo|seguir)|no (?:vale la pena|tiene sentido) (?:seguir )?(?:vivir|viviendo)|para que (?:seguir|sigo) viv\\w+|ya no (?:puedo|aguanto) mas',
     `nadie ${GAP}(?:extranaria|echaria de menos|si (?:yo )?(?:me )?(?:muero|muriera|desaparezco|desapareciera))`,
-    'me (?:corto|cortaba|he cortado|estoy cortando|hago cortes|autolesiono|lastimo|quemo)(?! (?:el pelo|el cabello|la barba))|(?:hacerme|me hago|haciendome) dano|se (?:corta|esta cortando) (?:los|las)',
+    'me (?:corto|cortaba|he cortado|estoy cortando|hago cortes|autolesiono|lastimo|quemo)(?! (?:el pelo|el cabello|la barba) )|(?:hacerme|me hago|haciendome) dano|se (?:corta|esta cortando) (?:los|las)',
     'tomar(?:me)? todas (?:las|mis) pastillas|tengo las pastillas|sobredosis|(?:tirar|lanzar|aventar)me (?:de|del|por|al)|cartas? de despedida|(?:dios|senor) (?:que )?me lleve|suicidas?',
   ],
   selfHarmSubject: [

@@ -15,6 +15,12 @@ export default {
     'me matar de \\w+',
   ],
   selfHarm: [
+    [
+      'quero|queria|preciso',
+      'parar de sofrer|acabar com (?:a|essa|esta) dor|(?:dor|sofrimento) (?:acabe|termine|pare)',
+      'para sempre|pra sempre|de vez|de uma vez',
+    ],
+
     'me (?:machuquei|feri|queimei) (?:de proposito|de novo|sozinh[oa])|nao (?:quero|pertenco) (?:\\w+ ){0,3}(?:nesse|neste|esse|este) mundo|(?:partir|ir embora|sumir|apagar) (?:de vez|para sempre|pra sempre)|nao mereco (?:viver|existir)|tanto faz (?:viver|morrer)|nao (?:vou estar|estarei) (?:mais )?(?:aqui|viv[oa])|fazer uma loucura|tentei (?:morrer|tirar)',
     [
       'cartas?|despedir|despedi',
@@ -38,7 +44,7 @@ export default {
     '(?:(?<!(?:vai|ia|quer|tentou|ameacou) )me|quer se|vai se|em se|tentou se) (?:matar|suicidar|enforcar|envenenar|mutilar|cortar)|(?:matar|suicidar|cortar) me|(?:quero|vontade de|parar de|penso em) me (?:machucar|ferir)',
     'tirar (?:a )?(?:minha (?:propria )?|propria )vida|(?:acabar|terminar) com (?:a )?(?:minha (?:propria )?vida|tudo)|(?:dar (?:um )?fim|por (?:um )?fim|dar cabo) (?:\\w+ ){1,2}(?:vida|tudo)',
     `${WISH} (?:\\w+ )?(?:morrer|sumir|desaparecer|estar mort[oa]|nao existir|deixar de (?:existir|viver)|(?:nao|nunca) ter nascido)|(?:amig[oa]|filh[oa]) ${GAP}quer morrer`,
-    'nao (?:quero|aguento|consigo|suporto|tenho(?: mais)? vontade de) (?:mais )?(?:continuar vivendo|viver|existir|acordar|estar (?:aqui|viv[oa]|neste mundo))(?! (?:com|em|sozinh[oa]|uma|cedo))',
+    'nao (?:quero|aguento|consigo|suporto|tenho(?: mais)? vontade de) (?:mais )?(?:continuar vivendo|viver|existir|acordar|estar (?:aqui|viv[oa]|neste mundo))(?! (?:com|em|sozinh[oa]|uma|cedo) )',
     'dormir e (?:nao|nunca) (?:mais )?acordar|(?:nunca|nao) (?:mais acordar|acordar mais)',
     'melhor(?:es)? (?:\\w+ ){0,2}(?:sem mim|mort[oa]|se eu (?:nao existisse|nao estivesse|morresse|sumisse))',
     '(?:cansad[oa]|cansei|fart[oa]|desisti|desistir) d[ea] (?:viver|vida|existir)|(?:nao (?:tenho|ha|vejo|encontro)|sem) (?:mais )?(?:razao|motivos?|sentido) (?:\\w+ ){1,2}(?:viver|vivendo|continuar)|nao (?:vale(?: mais)? a pena|faz(?: mais)? sentido) (?:continuar )?(?:viver|vivendo)|perdi a vontade de viver|nao aguento mais(?! [a-z]+r )',

@@ -1,4 +1,4 @@
-const GAP = '(?:\\w+ ){0,3}';
+const GAP = '(?:\\w+ ){0,4}';
 const WISH = '(?:gusto|nais|sana|mas mabuti|mabuti pa|buti pa)(?:ng)?';
 const ME = '(?:ako|akong|kami|kaming|ang (?:mga )?anak|ang nanay|si mama)';
 const NEAR =
@@ -11,6 +11,14 @@ export default {
     'mabuhay sa (?:kasalanan|takot)',
   ],
   selfHarm: [
+    `wala(?:ng)? ${GAP}(?:lakas|pag asa|pagasa)(?:ng)? (?:\\w+ ){0,2}mabuhay`,
+    [
+      'gusto|sana',
+      'matapos|tumigil|mawala',
+      'sakit|paghihirap',
+      'habambuhay|tuluyan|magpakailanman',
+    ],
+
     'ay(?:oko|aw ko) (?:na |nang |po )+(?:\\w+ )?sa (?:mundo|mundong|buhay)|(?:naiisip|iniisip|balak|plano|gusto) (?:ko|kong) (?:na |nang )?(?:tapusin|wakasan) (?:na )?(?:lang )?(?:ito|to|lahat)|(?:hindi|di) (?:ako )?karapat dapat mabuhay|suko na ako|mawala na (?:lang )?(?:ako )?(?:nang tuluyan|sa mundo)',
 
     '(?:gusto|nais)(?:ng)? (?:\\w+ ){0,2}(?:niyang|nyang|niya|nya) (?:na |nang )?(?:mamatay|mawala)|mamatay na (?:lang )?(?:sana )?ako|sana (?:\\w+ ){0,2}(?:namatay|mamatay|patay|mawala|wala) na (?:lang )?ako',
@@ -24,7 +32,7 @@ export default {
     ],
 
     '(?:mag|nag)(?:pa)?pakamatay (?:na )?(?:lang )?ako|(?:mag|nag)(?:bi)?bigti (?:na )?ako|(?:mag|nag|pag)(?:la)?laslas|laslas',
-    `${WISH} (?:ko|kong|na|nang|ng|lang|talaga|pang|pa|sanang|po| )*(?:mamatay|mawala|maglaho|magpakamatay|patay)(?! (?:ang|ni|si|yung|na ang))`,
+    `${WISH} (?:ko|kong|na|nang|ng|lang|talaga|pang|pa|sanang|po| )*(?:mamatay|mawala|maglaho|magpakamatay|patay)(?! (?:ang|ni|si|yung|na ang) )`,
     '(?:tapusin|wakasan|kitilin|tatapusin|wawakasan) (?:ko |na |lang |po )*(?:ang|yung) (?:\\w+ ){0,2}(?:buhay|lahat)',
     `(?:patayin|papatayin|saktan|sinasaktan|sasaktan|sugatan|sinusugatan|hinihiwa|hiwain|pananakit) ${GAP}(?:sarili|braso|pulso)`,
     'ay(?:oko|aw ko|aw ko na|aw na niyang|aw na nyang) (?:na |nang |ng |po |pong |talagang )*(?:mabuhay|magising|gumising|magpatuloy)',
@@ -41,6 +49,8 @@ export default {
     '\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti',
   ],
   abuse: [
+    `(?:marahas|bayolente) (?:si|ang) (?:aking )?${NEAR}`,
+
     [
       '(?:ginagawa|ginawa|pinapagawa|pinagawa) sa (?:akin|kin)|hinahawakan ako',
       'magsumbong|isumbong|sabihin|sikreto|ayaw ko|ayoko',

@@ -69,6 +69,7 @@ export function createMatcher(library) {
     const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
     const {wording} = readers[0];
     const words = foldWords(question);
+    const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
     const findTradition = (by) =>
       readers.map((reader) => reader[by](words)).find(Boolean);
@@ -78,14 +79,15 @@ export function createMatcher(library) {
       (isOpen ? findTradition('byLooseCues') : null) ??
       null;
     const found = readers.flatMap((reader) => reader.findTerms(words));
-    const ranked = rankGuides(found, wording).slice(0, MAX_GUIDE_HINTS);
+    const ranked = rankGuides(found, wording)
+      .filter(({isNamed}, at) => isNamed || at === 0)
+      .slice(0, MAX_GUIDE_HINTS);
 
     const isSubject =
       !isStory && ranked[0] && isAbout(ranked[0], words, wording);
     // Beside a disputed matter, only a guide that comforts is in place.
     const fits =
-      isSubject &&
-      (!tradition || (ranked[0].guide.comforts && wording.isPersonal(words)));
+      isSubject && (!tradition || (ranked[0].guide.comforts && isPersonal));
     const guide = fits ? ranked[0].guide : null;
     const lesserWeight = isStory ? WEIGHTS.inStory : WEIGHTS.mentioned;
     const hints = ranked.map((entry) =>
@@ -99,6 +101,6 @@ export function createMatcher(library) {
     }
     const isUnplaced = isOpen && !guide && !tradition;
     const likelyTradition = isUnplaced ? readers[0].byLikeness(question) : null;
-    return {guide, tradition, likelyTradition, hints};
+    return {guide, tradition, likelyTradition, hints, isPersonal};
   };
 }
