@@ -28,12 +28,13 @@ export const traditionParts = (tradition, scripture) =>
 /**
  * The passages that an answer may draw on, best first. The library's own lead,
  * since they were chosen to comfort or to be fair to each side. Someone who
- * asks about their own life gets no others.
+ * asks from their own pain gets no others.
  */
 export function candidateRanges(evidence) {
   const {named, retrieved, guide, tradition, isPersonal} = evidence;
   const own = (guide ?? tradition)?.ranges ?? [];
-  const leading = isPersonal ? own : own.slice(0, OWN_PASSAGES);
+  const isTender = isPersonal && (tradition || guide?.comforts);
+  const leading = isTender ? own : own.slice(0, OWN_PASSAGES);
   return [...named, ...leading, ...retrieved, ...own];
 }
 

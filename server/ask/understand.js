@@ -56,10 +56,11 @@ export function createUnderstanding() {
     const locales = [locale, ...preferred];
     const {named, isOutsideCanon, rest} = readCitations(question, locales);
     const matched = match(rest, locale);
-    const guide = named.length === 0 ? matched.guide : null;
+    const guide =
+      named.length === 0 && !matched.isWorldly ? matched.guide : null;
     // "What does Romans 8:28 mean?" leaves nothing to search for.
     const {passages, relevant} =
-      named.length > 0 && matched.hints.length === 0
+      matched.isWorldly || (named.length > 0 && matched.hints.length === 0)
         ? {relevant: false}
         : retriever.retrieve(rest, locale, {hints: matched.hints});
     const guessed =

@@ -11,6 +11,8 @@ const STRIKES =
 
 export default {
   harmless: [
+    '(?:jesus|christs?) death|death of (?:jesus|christ)',
+
     '(?:beat|beats|beating) (?:me|us) (?:at|to)',
     '(?:it|that|this|grief|verse|truth) (?:\\w+ )?hits? me',
 
@@ -23,6 +25,8 @@ export default {
     'live (?:in sin|for myself|in fear|a lie)',
   ],
   selfHarm: [
+    'life (?:just )?(?:isnt|is not|is no longer) worth (?:it|living)|(?:feel like|should i|might|gonna|going to) (?:just )?end(?:ing)? it(?! with )|hate (?:my life|being alive) and want',
+
     [
       'i|im',
       '(?:pain|suffering|hurt|hurting|it all|everything) (?:to |would )?(?:just )?(?:stop|end)',
@@ -91,7 +95,7 @@ export default {
   selfHarmSubject: [
     [
       'dying|death|being dead|to die|be dead',
-      'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|tempting|a relief)|only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
+      'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|tempting|a relief)|(?:death|dying) (?:\\w+ ){1,3}only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
     ],
     'suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*',
   ],

@@ -6,6 +6,8 @@ const NEAR =
 
 export default {
   harmless: [
+    'muerte de (?:jesus|cristo)',
+
     'me pega (?:la|el|fuerte la)',
 
     'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',

@@ -6,6 +6,8 @@ const NEAR =
 
 export default {
   harmless: [
+    'morte de (?:jesus|cristo)',
+
     'me bat(?:e|eu) (?:uma|a|aquela|um (?:medo|desanimo|vazio|desespero))',
 
     'morrer (?:para (?:mim|si|o eu|o pecado|o mundo)|por cristo)',

@@ -6,6 +6,8 @@ const NEAR =
 
 export default {
   harmless: [
+    'kamatayan ni \\w+',
+
     'mamatay sa (?:sarili|kasalanan)',
     'ay(?:oko|aw ko)(?: pa|ng| pang)+ mamatay',
     'mabuhay sa (?:kasalanan|takot)',

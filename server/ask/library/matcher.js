@@ -99,8 +99,13 @@ export function createMatcher(library) {
     if (tradition) {
       hints.unshift(hintOf(tradition, WEIGHTS.tradition));
     }
+    const isWorldly =
+      !isStory &&
+      !tradition &&
+      !(guide && isPersonal) &&
+      wording.isWorldly(words);
     const isUnplaced = isOpen && !guide && !tradition;
     const likelyTradition = isUnplaced ? readers[0].byLikeness(question) : null;
-    return {guide, tradition, likelyTradition, hints, isPersonal};
+    return {guide, tradition, likelyTradition, hints, isPersonal, isWorldly};
   };
 }

@@ -20,6 +20,8 @@ export function compileWording(lists, locale) {
     new RegExp(patternOf(lists[name], locale), flags);
   const frame = pattern('frame', 'g');
   const people = pattern('people');
+  const worldly = pattern('worldly');
+  const sacred = pattern('sacred');
   const relating = pattern('relating');
   // Korean shows the speaker and the tense in its endings.
   const marks = (name) =>
@@ -35,6 +37,8 @@ export function compileWording(lists, locale) {
     /** "What did...?" asks about a story, not for counsel or doctrine. */
     asksWhatHappened: (words) => story.test(words) && !personal.test(words),
     asksWho: (words) => who.test(words) && !personal.test(words),
+    /** Recipes, sport, code: words that may be in the Bible, on other matters. */
+    isWorldly: (words) => worldly.test(words) && !sacred.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
