@@ -7,9 +7,8 @@ const WORD_ENDS = '(?!\\p{sc=Latin})';
 /** A quotation that is never closed runs to the end of its line. */
 const QUOTATION = new RegExp(
   [
-    ...['“”', '«»', '「」', '『』', '„“”', '""', '＂＂'].map(
-      ([open, ...close]) =>
-        `${open}([^${close.join('')}\\n]*)[${close.join('')}]?`,
+    ...['“”', '«»', '「」', '『』', '„“', '""', '＂＂'].flatMap(
+      ([open, close]) => [`${open}([^${close}]*)${close}`, `${open}(.*)`],
     ),
     `${NOT_IN_WORD}['‘](?=\\S)([^\\n]{1,600}?)['’]${WORD_ENDS}`,
     '\\*{1,2}(?=\\S)([^*\\n]+)\\*{1,2}',
