@@ -2,7 +2,8 @@
 // browser app keeps reminders and never fires them.
 export const remindersAreSupported = false;
 
-export const notificationPermission = async () => 'denied';
+export const notificationPermission = async () =>
+  window.Notification?.permission === 'denied' ? 'denied' : 'undecided';
 export const askNotificationPermission = notificationPermission;
 
 export async function openNotificationSettings() {}

@@ -1,3 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import useStrings from '../../components/hooks/useStrings';
+import ListRow from '../../components/rows/ListRow';
+import SwitchRow from '../../components/rows/SwitchRow';
+import {
+  selectStreakHidden,
+  streakHiddenChanged,
+} from '../../data/store/daily/habit';
+
 export default function DailyRows() {
-  return null;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const streakHidden = useSelector(selectStreakHidden);
+  const {t} = useStrings();
+  return (
+    <>
+      <ListRow
+        icon="bell-outline"
+        onPress={() => navigation.navigate('Reminders')}
+        title={t('remindersPage.title')}
+      />
+      <SwitchRow
+        icon="fire-off"
+        onChange={(hidden) => dispatch(streakHiddenChanged(hidden))}
+        title={t('morePage.hideStreak')}
+        value={streakHidden}
+      />
+    </>
+  );
 }

@@ -1,3 +1,44 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSelector} from 'react-redux';
+
+import useStrings from '../../components/hooks/useStrings';
+import useToday from '../../components/hooks/useToday';
+import Page from '../../components/layout/Page';
+import {selectStreakHidden} from '../../data/store/daily/habit';
+import {localMoment} from '../../logic/localization/formats';
+import {SPACING} from '../../styles/metrics';
+import AskEntry from '../Ask/AskEntry';
+import DayOrWait from './DayOrWait';
+import DevotionalCard from './DevotionalCard';
+import StreakCard from './StreakCard';
+import VerseCard from './VerseCard';
+
+const pageId = 'todayPage';
+
 export default function TodayPage() {
-  return null;
+  const today = useToday();
+  const streakHidden = useSelector(selectStreakHidden);
+  const {t, locale} = useStrings();
+  return (
+    <Page testID={pageId}>
+      <Text style={styles.date} testID={`${pageId}.date`} variant="titleMedium">
+        {localMoment(today, locale).format(t(`${pageId}.dateFormat`))}
+      </Text>
+      <DayOrWait date={today}>
+        {(day) => (
+          <>
+            <VerseCard day={day} />
+            <DevotionalCard date={today} day={day} />
+          </>
+        )}
+      </DayOrWait>
+      {!streakHidden && <StreakCard today={today} />}
+      <AskEntry />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  date: {paddingHorizontal: SPACING / 2},
+});
