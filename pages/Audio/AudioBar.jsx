@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -19,9 +19,13 @@ import {
 import {selectIsPaid} from '../../data/store/session';
 import {chapterTitle} from '../../logic/audio/playback';
 import {chapterKey} from '../../logic/bible/places';
+import {FONT_SCALE} from '../../styles/fontScale';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
 import PlayButton from './PlayButton';
 import usePaidPress from './usePaidPress';
+
+// In a narrower window, or with larger text, words would crowd out the page.
+const MIN_WIDTH_FOR_WORDS = 260;
 
 /** The track that has played since this chapter was opened, paused or not. */
 function useHeardTrack(place) {
@@ -46,6 +50,9 @@ export default function AudioBar(props) {
   const isPaid = useSelector(selectIsPaid);
   const loaded = useSelector(selectLoaded);
   const track = useHeardTrack(place);
+  const {fontScale, width} = useWindowDimensions();
+  const hasRoomForWords =
+    width / (fontScale * FONT_SCALE) >= MIN_WIDTH_FOR_WORDS;
 
   useEffect(() => {
     dispatch(coverageNeeded(translationId));
@@ -76,13 +83,20 @@ export default function AudioBar(props) {
         role="button"
         style={styles.opener}>
         <View style={styles.row}>
-          <View style={styles.texts}>
-            <Text variant="titleSmall">{title}</Text>
-            {track && loaded?.synthetic && (
-              <Caption variant="bodySmall">{t('audioPage.synthetic')}</Caption>
-            )}
-          </View>
-          <Glyph name={isPaid ? 'chevron-up' : 'lock-outline'} size={18} />
+          {hasRoomForWords && (
+            <View style={styles.texts}>
+              <Text variant="titleSmall">{title}</Text>
+              {track && loaded?.synthetic && (
+                <Caption variant="bodySmall">
+                  {t('audioPage.synthetic')}
+                </Caption>
+              )}
+            </View>
+          )}
+          <Glyph
+            name={isPaid ? 'chevron-up' : 'lock-outline'}
+            size={hasRoomForWords ? 18 : 28}
+          />
         </View>
       </TouchableRipple>
       {isElsewhere && hasAudio && (
@@ -103,6 +117,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
     paddingHorizontal: SPACING / 2,
   },
   row: {alignItems: 'center', flexDirection: 'row', justifyContent: 'center'},

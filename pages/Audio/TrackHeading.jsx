@@ -31,7 +31,7 @@ export default function TrackHeading(props) {
         aria-level={2}
         lang={locale}
         role="heading"
-        style={[scriptureFont(locale, 28), styles.centred]}>
+        style={[scriptureFont(locale, 24), styles.centred]}>
         {chapterTitle(track)}
       </Text>
       <Text lang={locale} style={styles.centred} variant="bodyLarge">
