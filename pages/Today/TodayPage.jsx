@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSelector} from 'react-redux';
@@ -20,6 +21,8 @@ export default function TodayPage() {
   const today = useToday();
   const streakHidden = useSelector(selectStreakHidden);
   const {t, locale} = useStrings();
+  // The verse is drawn first, and what lies below it a moment later.
+  const isSettled = useDeferredValue(true, false);
   return (
     <Page testID={pageId}>
       <Text style={styles.date} testID={`${pageId}.date`} variant="titleMedium">
@@ -29,12 +32,16 @@ export default function TodayPage() {
         {(day) => (
           <>
             <VerseCard day={day} />
-            <DevotionalCard date={today} day={day} />
+            {isSettled && <DevotionalCard date={today} day={day} />}
           </>
         )}
       </DayOrWait>
-      {!streakHidden && <StreakCard today={today} />}
-      <AskEntry />
+      {isSettled && (
+        <>
+          {!streakHidden && <StreakCard today={today} />}
+          <AskEntry />
+        </>
+      )}
     </Page>
   );
 }
