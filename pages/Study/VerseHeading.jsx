@@ -1,0 +1,55 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text, useTheme} from 'react-native-paper';
+
+import PassageText from '../../components/bibles/PassageText';
+import useReferenceLabel from '../../components/hooks/useReferenceLabel';
+import useStrings from '../../components/hooks/useStrings';
+import {verseId, verseRange} from '../../logic/bible/verseIds';
+import {RADIUS, SPACING} from '../../styles/metrics';
+import OriginalText from './OriginalText';
+
+/** A verse above its words: whole in the original, then as it is being read. */
+function VerseHeading(props) {
+  const {isHebrew, study, words} = props;
+  const {book, chapter, translationId} = study;
+  const [{verse}] = words;
+  const {colors} = useTheme();
+  const {t} = useStrings();
+  const labelOf = useReferenceLabel();
+  const range = verseRange(verseId(book, chapter, verse));
+  // A maqaf joins a Hebrew word to the next.
+  const line = words
+    .map(({original}) => original)
+    .join(' ')
+    .replace(/־ /g, '־');
+
+  return (
+    <View style={[styles.heading, {backgroundColor: colors.card}]}>
+      <Text
+        aria-level={2}
+        role="heading"
+        style={{color: colors.link}}
+        variant="titleMedium">
+        {verse ? labelOf(range, translationId) : t('studyPage.psalmTitle')}
+      </Text>
+      <OriginalText isHebrew={isHebrew} size={19} testID="studyPage.original">
+        {line}
+      </OriginalText>
+      {verse > 0 && (
+        <PassageText range={range} size={15} translationId={translationId} />
+      )}
+    </View>
+  );
+}
+
+export default memo(VerseHeading);
+
+const styles = StyleSheet.create({
+  heading: {
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+    gap: SPACING / 2,
+    padding: SPACING * 1.5,
+  },
+});
