@@ -1,0 +1,5 @@
+import {selectPrayers} from './createdPrayers.js';
+
+export default async function exportPrayers(db, userId) {
+  return {createdPrayers: await selectPrayers(db, userId).execute()};
+}
