@@ -102,6 +102,7 @@ test(
           bare.push(`${name}:${verse}`);
         }
       }
+      assert.ok(Math.max(...verses) <= kjvVerseCount(book, chapter), name);
       tally.all += words.length;
       tally.complete += words.filter(
         (word) =>

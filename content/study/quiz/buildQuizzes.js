@@ -55,6 +55,20 @@ function draftQuiz(verses, published, context) {
     const all = [...lineDrafts(verses, () => true, context), ...gaps];
     choose(chosen, all, FEWEST_QUESTIONS, {shareVerses: true});
   }
+  if (chosen.length < FEWEST_QUESTIONS) {
+    // Sentences too long for a line are cut at their commas.
+    const phrases = verses.filter(isFree).flatMap((verse) => {
+      const longest = verse.text
+        .split(', ')
+        .reduce((a, b) => (b.length > a.length ? b : a));
+      return {...verse, text: longest, lines: undefined};
+    });
+    choose(
+      chosen,
+      lineDrafts([...verses, ...phrases], isFree, context),
+      FEWEST_QUESTIONS,
+    );
+  }
   return chosen;
 }
 

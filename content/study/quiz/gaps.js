@@ -49,7 +49,9 @@ function distanceTo({mentions: uses}, index) {
 }
 
 const areAlike = (a, b) =>
-  a.sense === b.sense || a.text.includes(b.text) || b.text.includes(a.text);
+  a.sense === b.sense ||
+  a.folded.includes(b.folded) ||
+  b.folded.includes(a.folded);
 
 /** Words of the answer's kind that suit the gap, the most plausible first. */
 function wrongEntries(answer, place, verse, {script, clearance, shown}) {

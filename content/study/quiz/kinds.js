@@ -46,7 +46,7 @@ const UNCOUNTED = [
    righteousness/justice/holiness strength/power/authority glory/honor/majesty
    salvation/life riches/wealth freedom/liberty humility`,
   `anger/wrath/indignation pride shame/reproach sorrow/grief/mourning
-   terror/fear jealousy/envy deceit/lies violence poverty folly/foolishness
+   terror jealousy/envy deceit/lies violence poverty folly/foolishness
    trouble/affliction/distress/oppression vanity`,
 ];
 

@@ -62,6 +62,7 @@ function entryOf(term, {unit: text, verses}, ofSense, script) {
   const places = verses.flatMap((verse) => script.find(verse.text, text));
   return {
     ...term,
+    folded: text.toLowerCase(),
     text,
     mentions: Int32Array.from(
       [...verses, ...ofSense],

@@ -9,6 +9,7 @@ import {toWire} from '../../../logic/references/wire.js';
 import {writeChapterFile} from '../chapterFile.js';
 import {readGrammar} from './grammar.js';
 import {transliterateGreek} from './greek.js';
+import {renumberAsKjv} from './renumber.js';
 import {lettersOf, readTags, tagOf} from './tags.js';
 
 // After a backslash come punctuation and the letters that mark paragraphs.
@@ -111,6 +112,7 @@ function* allChapters(sources) {
     const tagsPath = tags.paths.find((each) => bookOfTags(each) === book);
     const tagsAround = tagFinder(readTags(tags.text(tagsPath)));
     const listed = JSON.parse(gunzipSync(interlinear.bytes(path)));
+    renumberAsKjv(book, listed.chapters);
     for (const chapter of chaptersOfBook(book, listed, tagsAround, describe)) {
       yield {...chapter, credits};
     }

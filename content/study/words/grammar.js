@@ -5,7 +5,7 @@ const RECORD = /^(\S+)\t"?(Function=.*)\r?\n.*\r?\n\t(.*)/gm;
 const PLAINER = {
   Common: '',
   Type: '',
-  'Either gender': 'either gender',
+  'Either gender': '',
   First: '1st',
   Second: '2nd',
   Third: '3rd',
@@ -53,6 +53,7 @@ function labelOf(record) {
     names
       .filter((name) => fields.get(name))
       .map((name) => wordFor(name, fields.get(name)))
+      .filter(Boolean)
       .join(' '),
   )
     .filter(Boolean)
