@@ -1,32 +1,14 @@
 import {splitVerseId, verseId} from '../../logic/bible/verseIds';
-import {fromWire} from '../../logic/references/wire';
-import {userDatabase} from './userDatabase';
+import {selectRecords} from './replica';
 
-const FIELDS = [
-  'id',
-  'userId',
-  'translationId',
-  'verseRef',
-  'kind',
-  'color',
-  'noteText',
-  'updatedAt',
-];
-
-async function selectMarks(condition, params) {
-  const database = await userDatabase();
-  const rows = await database.all(
-    `SELECT ${FIELDS} FROM marks WHERE NOT deleted AND ${condition}`,
-    params,
-  );
-  return rows.map((row) => ({...row, deleted: false}));
-}
+const selectMarks = (condition, params) =>
+  selectRecords('marks', `WHERE ${condition}`, params);
 
 /** Marks that touch a KJV range, oldest first, so that the newest wins. */
 export function readMarksIn({start, end}) {
   const bookStart = verseId(splitVerseId(start).book, 0, 0);
   return selectMarks(
-    'startId BETWEEN ? AND ? AND endId >= ? ORDER BY updatedAt',
+    'startId BETWEEN ? AND ? AND endId >= ? ORDER BY updatedAt, id',
     [bookStart, end, start],
   );
 }
@@ -39,16 +21,3 @@ export const readLatestMarks = (kind, limit) =>
   );
 
 export const readMark = async (id) => (await selectMarks('id = ?', [id]))[0];
-
-export async function writeMarks(marks) {
-  const database = await userDatabase();
-  const sql = `INSERT OR REPLACE INTO marks (${FIELDS}, deleted, startId, endId)
-    VALUES (${FIELDS.map(() => '?')}, ?, ?, ?)`;
-  await database.batch(
-    marks.map((mark) => {
-      const {start, end} = fromWire(mark.verseRef);
-      const values = FIELDS.map((field) => mark[field]);
-      return [sql, [...values, Number(mark.deleted), start, end]];
-    }),
-  );
-}

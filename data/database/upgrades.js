@@ -4,19 +4,34 @@
  */
 export const UPGRADES = [
   [
+    // `record` is the synced JSON; the other columns are for finding it.
     `CREATE TABLE marks (
       id TEXT PRIMARY KEY,
-      userId TEXT,
-      translationId TEXT NOT NULL,
-      verseRef TEXT NOT NULL,
       kind TEXT NOT NULL,
-      color TEXT,
-      noteText TEXT,
       updatedAt TEXT NOT NULL,
-      deleted INTEGER NOT NULL,
       startId INTEGER NOT NULL,
-      endId INTEGER NOT NULL
+      endId INTEGER NOT NULL,
+      record TEXT NOT NULL
     )`,
-    'CREATE INDEX marks_by_place ON marks (startId, endId) WHERE NOT deleted',
+    'CREATE INDEX marks_by_place ON marks (startId, endId)',
+    `CREATE TABLE journal (
+      id TEXT PRIMARY KEY,
+      kind TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      searchText TEXT NOT NULL,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX journal_by_date ON journal (createdAt, id, kind)',
+    `CREATE TABLE recovered (
+      id TEXT PRIMARY KEY,
+      updatedAt TEXT NOT NULL,
+      record TEXT NOT NULL
+    )`,
+    `CREATE TABLE syncState (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      owner TEXT NOT NULL,
+      cursor TEXT,
+      editCount INTEGER NOT NULL
+    )`,
   ],
 ];

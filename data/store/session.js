@@ -8,6 +8,7 @@ import {entitlementSchema} from '../../logic/api/billing';
 import {postSignOut} from '../api/accounts';
 import Billing from '../api/Billing';
 import {setApiSession} from '../api/client';
+import {replica} from '../database/replica';
 import {forgetToken, readToken, storeToken} from '../device/keychain';
 import {foregrounded, reconnected} from './appStatus';
 
@@ -66,6 +67,8 @@ export const openSession =
   async (dispatch, getState) => {
     const previous = selectUser(getState());
     await storeToken(token);
+    // If this fails nothing is open, so nothing of the last user's can be read.
+    await replica.open(user.id, {isSignIn: true}).catch(() => {});
     if (previous && previous.id !== user.id) {
       dispatch(userLeft());
     }
@@ -73,12 +76,22 @@ export const openSession =
     dispatch(sessionOpened(user));
   };
 
+/** Ends the session and clears the device, unsynced edits included. */
 export const signOut = () => async (dispatch) => {
   // Offline, the token can't be revoked, but the device still forgets it.
   await postSignOut().catch(() => {});
   setApiSession(null);
   await forgetToken();
-  dispatch(userLeft());
+  try {
+    await replica.forget();
+  } catch (error) {
+    // A browser without storage has nothing to clear.
+    if (error.code !== 'storage_unavailable') {
+      throw error;
+    }
+  } finally {
+    dispatch(userLeft());
+  }
 };
 
 async function prepare({dispatch, getState}) {

@@ -3,7 +3,6 @@ import ask from './ask';
 import audio from './audio';
 import daily from './daily';
 import downloads from './downloads';
-import marks from './marks';
 import pray from './pray';
 import reading from './reading';
 import session from './session';
@@ -20,7 +19,6 @@ export const TOPICS = [
   settings,
   reading,
   downloads,
-  marks,
   session,
   ...sync,
   ...ask,

@@ -1,0 +1,59 @@
+import {COLLECTIONS, fromLists, toLists} from './collections.js';
+import {editKey} from './shelf.js';
+
+// Well under the server's limits, to pass a slow line within the timeout.
+const BATCH_RECORDS = 500;
+const BATCH_CHARACTERS = 200_000;
+
+const keyOf = ({collection, record}) => editKey(collection, record.id);
+
+export const isMember = ({collection}) => COLLECTIONS[collection].isSet;
+export const isRecord = (change) => !isMember(change);
+
+/** The oldest queued edits that fit one request, passing over `skipped`. */
+export async function nextBatch(shelf, skipped) {
+  const keys = [...shelf.queued].filter((key) => !skipped.has(key));
+  let characters = 0;
+  return (await shelf.read(keys.slice(0, BATCH_RECORDS))).filter((change) => {
+    const fits = characters < BATCH_CHARACTERS;
+    characters += JSON.stringify(change).length;
+    return fits;
+  });
+}
+
+// The version goes under another name than it comes, so that a plain client
+// can send back a record that it pulled and edited.
+export const toRequest = (batch, cursor, expectedUserId) => ({
+  cursor,
+  expectedUserId,
+  ...toLists(
+    batch.map(({collection, record: {version, ...record}}) => ({
+      collection,
+      record: {...record, editVersion: version},
+    })),
+  ),
+});
+
+/**
+ * What a reply means for the device: the keys that may leave the queue, and
+ * the changes to take. An edit made meanwhile stays queued and in view.
+ */
+export async function readReply(shelf, batch, reply, refused) {
+  const queuedNow = await shelf.read(batch.map(keyOf));
+  const settled = new Set(
+    batch
+      .filter(
+        (sent, index) =>
+          JSON.stringify(sent) === JSON.stringify(queuedNow[index]),
+      )
+      .map(keyOf)
+      .filter((key) => !refused.has(key)),
+  );
+  const isWaiting = (key) => shelf.queued.has(key) && !settled.has(key);
+  return {
+    settled: [...settled],
+    pulled: fromLists(reply).filter(
+      (change) => isMember(change) || !isWaiting(keyOf(change)),
+    ),
+  };
+}
