@@ -91,10 +91,17 @@ export default function PaywallPage(props) {
           <ActionButton
             key={id}
             label={t(`${pageId}.products.${id}`)}
+            look={id === 'yearly' ? 'filled' : 'outlined'}
             {...ask(id, () => Billing.purchase(id))}
           />
         ))}
       {request.error && <ErrorNotice error={request.error} />}
+      <ActionButton
+        icon="church-outline"
+        label={t(`${pageId}.church`)}
+        look="outlined"
+        onPress={() => navigation.navigate('Church')}
+      />
       <ActionButton
         label={t(`${pageId}.restore`)}
         look="text"

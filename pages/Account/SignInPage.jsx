@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import ActionButton from '../../components/buttons/ActionButton';
 import useStrings from '../../components/hooks/useStrings';
 import ChoiceChips from '../../components/inputs/ChoiceChips';
 import EmailField from '../../components/inputs/EmailField';
@@ -17,6 +18,7 @@ import {
   selectUser,
 } from '../../data/store/session';
 import {signInSchema, signUpSchema} from '../../logic/api/accounts';
+import ResetForm from './ResetForm';
 
 const pageId = 'signInPage';
 
@@ -32,10 +34,24 @@ export default function SignInPage(props) {
   const user = useSelector(selectUser);
   const isExpired = useSelector(selectIsExpired);
   const [mode, setMode] = useState('signIn');
+  const [resetEmail, setResetEmail] = useState(null);
 
-  async function submit(form) {
-    await dispatch(openSession(await MODES[mode].post(form)));
+  async function enter(session) {
+    await dispatch(openSession(session));
     navigation.goBack();
+  }
+
+  if (resetEmail !== null) {
+    return (
+      <Page testID={pageId}>
+        <ResetForm email={resetEmail} onSession={enter} />
+        <ActionButton
+          label={t('resetForm.back')}
+          look="text"
+          onPress={() => setResetEmail(null)}
+        />
+      </Page>
+    );
   }
 
   return (
@@ -54,7 +70,7 @@ export default function SignInPage(props) {
         <SchemaForm
           fieldOf={{email_taken: 'email', password_too_common: 'password'}}
           initialValues={{email: user?.email ?? '', password: ''}}
-          onSubmit={submit}
+          onSubmit={async (form) => enter(await MODES[mode].post(form))}
           schema={MODES[mode].schema}
           submitLabel={t(`${pageId}.${mode}`)}>
           {(form) => (
@@ -66,11 +82,24 @@ export default function SignInPage(props) {
                 name="password"
                 onSubmitEditing={form.submitForm}
               />
+              {mode === 'signIn' && (
+                <ActionButton
+                  label={t(`${pageId}.forgot`)}
+                  look="text"
+                  onPress={() => setResetEmail(form.values.email)}
+                />
+              )}
             </>
           )}
         </SchemaForm>
       </SurfaceCard>
       <Caption>{t('onboardingPage.accountHint')}</Caption>
+      <ActionButton
+        icon="shield-lock-outline"
+        label={t('privacyPage.title')}
+        look="text"
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Page>
   );
 }

@@ -1,40 +1,43 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
-import useAttempt from '../../components/hooks/useAttempt';
 import useStrings from '../../components/hooks/useStrings';
 import ListRow from '../../components/rows/ListRow';
-import {selectIsSignedIn, selectUser, signOut} from '../../data/store/session';
+import {selectIsSignedIn, selectUser} from '../../data/store/session';
+import useChurches from '../Church/useChurches';
 
 export default function AccountRows() {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const attempt = useAttempt();
   const {t} = useStrings();
   const user = useSelector(selectUser);
   const isSignedIn = useSelector(selectIsSignedIn);
+  const {churches} = useChurches();
+
+  const leadsTo = (screen, pageId) => ({
+    onPress: () => navigation.navigate(screen),
+    title: t(`${pageId}.title`),
+  });
 
   return (
     <>
-      {isSignedIn ? (
+      <ListRow
+        {...(isSignedIn
+          ? {...leadsTo('Account', 'accountPage'), detail: user.email}
+          : leadsTo('SignIn', 'signInPage'))}
+        icon="account-outline"
+      />
+      <ListRow {...leadsTo('Paywall', 'paywallPage')} icon="star-outline" />
+      <ListRow
+        {...leadsTo('Church', 'churchPage')}
+        detail={churches?.membership?.name ?? t('paywallPage.church')}
+        icon="church-outline"
+      />
+      {churches?.administered.length > 0 && (
         <ListRow
-          detail={user.email}
-          icon="logout"
-          onPress={() => attempt(() => dispatch(signOut()))}
-          title={t('morePage.signOut')}
-        />
-      ) : (
-        <ListRow
-          icon="account-outline"
-          onPress={() => navigation.navigate('SignIn')}
-          title={t('signInPage.title')}
+          {...leadsTo('ChurchAdmin', 'churchAdminPage')}
+          icon="account-group-outline"
         />
       )}
-      <ListRow
-        icon="star-outline"
-        onPress={() => navigation.navigate('Paywall')}
-        title={t('paywallPage.title')}
-      />
     </>
   );
 }
