@@ -10,17 +10,17 @@ test('the next day is the first that was skipped', () => {
   assert.equal(nextPlanDay(PLAN_DAYS), null);
 });
 
-test('the active plan is the unfinished one begun last', () => {
+test('the active plan is the unfinished one read last', () => {
   const plans = ['work', 'worry', 'grief', 'peace'].map((id) => ({id}));
-  const begun = (day, completedDays) => ({
-    startedAt: `2026-06-0${day}T08:00:00.000Z`,
+  const read = (day, completedDays) => ({
+    updatedAt: `2026-06-0${day}T08:00:00.000Z`,
     completedDays,
   });
   const progress = {
-    work: begun(1, [1]),
-    worry: begun(2, [1]),
-    grief: begun(3, PLAN_DAYS),
-    withdrawn: begun(4, [1]),
+    work: read(1, [1]),
+    worry: read(2, [1]),
+    grief: read(3, PLAN_DAYS),
+    withdrawn: read(4, [1]),
   };
   assert.equal(activePlan(plans, progress).id, 'worry');
   assert.equal(activePlan(plans, {}), null);

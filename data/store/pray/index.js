@@ -1,1 +1,5 @@
-export default [];
+import creating from './creating';
+import library from './library';
+import opens from './opens';
+
+export default [library, opens, creating];

@@ -1,0 +1,28 @@
+import {
+  createdPrayerSchema,
+  openedPrayersSchema,
+  prayerListSchema,
+  writtenPrayerSchema,
+} from '../../logic/api/prayers';
+import {request} from './client';
+
+export const fetchPrayers = (language) =>
+  request({url: '/prayers', params: {language}}, prayerListSchema);
+
+export const fetchPrayer = (language, id) =>
+  request(
+    {url: `/prayers/${encodeURIComponent(id)}`, params: {language}},
+    writtenPrayerSchema,
+  );
+
+export const fetchOpenedPrayers = (signal) =>
+  request({url: '/prayers/opened', signal}, openedPrayersSchema);
+
+export const postPrayerWish = (data, signal) =>
+  request(
+    {method: 'post', url: '/prayers/create', data, signal},
+    createdPrayerSchema,
+  );
+
+export const deleteCreatedPrayers = () =>
+  request({method: 'delete', url: '/prayers/created'});
