@@ -131,3 +131,18 @@ test('a picture that fails leaves the verse on a card of its own', async (t) => 
   await phone.byId('todayPage.ornament').waitFor();
   assert.ok(await phone.byId('todayPage.verse').innerText());
 });
+
+test("a day on each of two devices makes one account's streak of 2", async (t) => {
+  const user = await app.server.signUp();
+  const first = await openOn(t, '2026-03-01', {user});
+  await markDone(first);
+  const second = await openOn(t, '2026-03-02', {user});
+  await markDone(second);
+  // Neither device is told when the other has synced.
+  const streak = second.byText('2-day streak');
+  for (let tries = 0; tries < 20 && !(await streak.isVisible()); tries += 1) {
+    await second.page.reload();
+    await streak.waitFor({timeout: 2000}).catch(() => {});
+  }
+  assert.ok(await streak.isVisible());
+});

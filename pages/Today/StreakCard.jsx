@@ -8,7 +8,7 @@ import SurfaceCard from '../../components/layout/SurfaceCard';
 import ListRow from '../../components/rows/ListRow';
 import Caption from '../../components/text/Caption';
 import Glyph from '../../components/text/Glyph';
-import {selectActiveDays} from '../../data/store/daily/habit';
+import {selectActiveDays} from '../../data/store/sync';
 import {addDays, datesFrom} from '../../logic/daily/dates';
 import {streakOn} from '../../logic/daily/streak';
 import {localMoment} from '../../logic/localization/formats';

@@ -2,21 +2,18 @@ import {createSlice} from '@reduxjs/toolkit';
 import {z} from 'zod';
 
 import {userLeft} from '../session';
+import {recordActiveDay} from '../sync';
 import {currentDate} from './calendar';
 
 const stored = z.object({
-  activeDays: z.array(z.iso.date()),
   streakHidden: z.boolean(),
   devotionalDoneOn: z.iso.date().nullable(),
 });
 
 const slice = createSlice({
   name: 'habit',
-  initialState: {activeDays: [], streakHidden: false, devotionalDoneOn: null},
+  initialState: {streakHidden: false, devotionalDoneOn: null},
   reducers: {
-    recordActiveDay(state, {payload: date}) {
-      state.activeDays = [...new Set([...state.activeDays, date])];
-    },
     streakHiddenChanged(state, {payload}) {
       state.streakHidden = payload;
     },
@@ -26,21 +23,18 @@ const slice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(userLeft, (state) => {
-      state.activeDays = [];
       state.devotionalDoneOn = null;
     }),
   selectors: {
-    selectActiveDays: (state) => state.activeDays,
     selectStreakHidden: (state) => state.streakHidden,
     selectDevotionalDoneOn: (state) => state.devotionalDoneOn,
   },
 });
 
 export const {streakHiddenChanged} = slice.actions;
-export const {selectActiveDays, selectStreakHidden, selectDevotionalDoneOn} =
-  slice.selectors;
+export const {selectStreakHidden, selectDevotionalDoneOn} = slice.selectors;
 
-export const countToday = () => slice.actions.recordActiveDay(currentDate());
+export const countToday = () => recordActiveDay(currentDate());
 
 /** Counts the day on which it is finished, whichever day's it is. */
 export const finishDevotional = (date) => async (dispatch) => {
