@@ -13,7 +13,7 @@ import {COLLECTION_NAMES, MAX_BATCH_RECORDS} from '../sync/collections.js';
 import {MAX_VERSION_DEVICES} from '../sync/versions.js';
 import {rule} from './common.js';
 
-const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const timeSchema = z.iso.datetime({offset: true});
 const versionSchema = z
   .array(z.tuple([idSchema, z.int().positive()]))
@@ -70,6 +70,7 @@ export const pushedRecordSchemas = {
   }),
   recovered: record(idSchema, {
     source: z.enum(['journal', 'marks']),
+    kind: z.enum(ENTRY_KINDS).optional(),
     title: entryText('title'),
     body: entryText('body'),
   }),

@@ -6,3 +6,14 @@ export const isTooLong = (field, text) =>
   text.length > MAX_LENGTHS[field] && [...text].length > MAX_LENGTHS[field];
 
 export const isBlank = ({title, body}) => `${title}${body}`.trim() === '';
+
+/** `{field: 'tooLong' | 'blank'}` for what keeps an entry from being saved. */
+export function entryProblems(entry) {
+  const problems = isBlank(entry) ? {body: 'blank'} : {};
+  for (const field of Object.keys(MAX_LENGTHS)) {
+    if (isTooLong(field, entry[field])) {
+      problems[field] = 'tooLong';
+    }
+  }
+  return problems;
+}

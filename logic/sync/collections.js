@@ -10,7 +10,7 @@ export const COLLECTIONS = {
   journal: {
     limit: 20_000,
     erased: {title: '', body: ''},
-    textOf: ({title, body}) => ({title, body}),
+    textOf: ({kind, title, body}) => ({kind, title, body}),
   },
   marks: {
     limit: 100_000,

@@ -1,3 +1,10 @@
+import EntryList from './EntryList';
+import OwnerOnly from './OwnerOnly';
+
 export default function JournalPage() {
-  return null;
+  return (
+    <OwnerOnly>
+      <EntryList />
+    </OwnerOnly>
+  );
 }

@@ -29,3 +29,16 @@ export const saveJournalEntry = (entry) => async (dispatch, getState) => {
     ]),
   );
 };
+
+export const deleteJournalEntry = (entry) =>
+  saveRecords('journal', [{...entry, deleted: true}]);
+
+export const discardRecovered = (text) =>
+  saveRecords('recovered', [{...text, deleted: true}]);
+
+/** Its id is the text's own, so two devices that keep it make one entry. */
+export const keepRecovered = (text) => async (dispatch) => {
+  const {id, title, body, kind = 'reflection'} = text;
+  await dispatch(saveJournalEntry({id, kind, title, body}));
+  await dispatch(discardRecovered(text));
+};
