@@ -10,6 +10,7 @@ import {selectStreakHidden} from '../../data/store/daily/habit';
 import {localMoment} from '../../logic/localization/formats';
 import {SPACING} from '../../styles/metrics';
 import AskEntry from '../Ask/AskEntry';
+import ActivePlanCard from '../Plans/ActivePlanCard';
 import DayOrWait from './DayOrWait';
 import DevotionalCard from './DevotionalCard';
 import StreakCard from './StreakCard';
@@ -39,6 +40,7 @@ export default function TodayPage() {
       {isSettled && (
         <>
           {!streakHidden && <StreakCard today={today} />}
+          <ActivePlanCard />
           <AskEntry />
         </>
       )}
