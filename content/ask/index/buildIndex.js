@@ -1,6 +1,8 @@
 import {readMaterial} from './collections.js';
+import {learnEchoes} from './echoes.js';
 import {createIndexFile} from './indexFile.js';
 import {learnLexicon} from './lexicon.js';
+import {findNames} from './names.js';
 import {invert} from './postings.js';
 import {LANGUAGES} from './text/terms.js';
 import {verseFacts} from './verseFacts.js';
@@ -42,6 +44,8 @@ function writeLanguage(file, own, english) {
     file.addTerm(language, term, {
       rarity: vocabulary.rarity(id),
       uses: vocabulary.documentCounts[id],
+      echo: own === english ? english.echoOf(id) : null,
+      isName: own === english && english.names.has(term),
       english: (lexicon.get(id) ?? []).map(([meaning, chance]) => [
         englishTerms[meaning],
         Number(chance.toFixed(2)),
@@ -60,10 +64,14 @@ export default async function buildIndex({outDir, ...inputs}) {
     throw new Error('no Bible is built');
   }
   const material = await readMaterial(inputs);
-  const {collections, crossReferences} = material;
+  const {collections} = material;
   const file = createIndexFile(outDir);
 
-  const english = countLanguage(collections, 'en');
+  const english = {
+    ...countLanguage(collections, 'en'),
+    names: findNames(material.wordings),
+  };
+  english.echoOf = learnEchoes(collections.questions, english.counted);
   for (const language of LANGUAGES) {
     const own =
       language === 'en' ? english : countLanguage(collections, language);
@@ -77,7 +85,6 @@ export default async function buildIndex({outDir, ...inputs}) {
       );
     }
   }
-  file.addLinks('crossReferences', crossReferences);
   for (const [name, byPlace] of Object.entries(verseFacts(material))) {
     file.addFact(name, byPlace);
   }

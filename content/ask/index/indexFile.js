@@ -5,7 +5,7 @@ import Database from 'better-sqlite3';
 export const INDEX_FILE = 'ask/index.db';
 
 const SCHEMA = `
-  CREATE TABLE terms (language, term, rarity, uses, english,
+  CREATE TABLE terms (language, term, rarity, uses, echo, isName, english,
     PRIMARY KEY (language, term)) WITHOUT ROWID;
   CREATE TABLE postings (language, term, collection, documents, strengths, shares);
   CREATE INDEX postings_by_term ON postings (language, term);
@@ -24,11 +24,19 @@ export function createIndexFile(outDir) {
     database.prepare(
       `INSERT INTO ${table} VALUES (${Array(columns).fill('?').join()})`,
     );
-  const terms = inserter('terms', 5);
+  const terms = inserter('terms', 7);
   const postings = inserter('postings', 6);
   return {
-    addTerm: (language, term, {rarity, uses, english}) =>
-      terms.run(language, term, rarity, uses, JSON.stringify(english)),
+    addTerm: (language, term, {rarity, uses, echo, isName, english}) =>
+      terms.run(
+        language,
+        term,
+        rarity,
+        uses,
+        echo,
+        Number(isName),
+        JSON.stringify(english),
+      ),
     addPosting: (language, term, collection, posting) =>
       postings.run(
         language,

@@ -8,9 +8,10 @@ const ROUNDS = 5;
 const MOST_EXAMPLES = 600;
 const MOST_MEANINGS = 5;
 const LEAST_CHANCE = 0.06;
+const LEAST_CREDIT = 1.05;
 
 /** Unseen texts credited to each term, so that one coincidence proves little. */
-const ENGLISH_DOUBT = 4;
+const ENGLISH_DOUBT = 12;
 const FOREIGN_DOUBT = 1;
 
 /** How readily a term is put down to no English word, per its frequency. */
@@ -47,6 +48,7 @@ function meaningsOf(allExamples, {totals, pairCount, chance, credit}) {
     });
   }
   return [...candidates]
+    .filter((id) => credit[id] >= LEAST_CREDIT)
     .map((id) => [id, credit[id] / (examples.length + FOREIGN_DOUBT)])
     .filter(([, share]) => share >= LEAST_CHANCE)
     .sort((a, b) => b[1] - a[1])

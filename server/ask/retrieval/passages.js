@@ -1,13 +1,18 @@
 /** Grows the best verses into passages that can be read alone. */
 import {CHAPTER_AT, VERSE_IDS} from '../../../content/ask/index/verseOrder.js';
 import {verseRange} from '../../../logic/bible/verseIds.js';
-import {highest} from './evidence.js';
-import {P} from './P.js';
+import {highest} from './scores.js';
 
 const MOST_PASSAGES = 12;
 const CANDIDATES = 120;
 const USUAL_VERSES = 3;
 const MOST_VERSES = 6;
+const LEAST_BOND = 0.4;
+const SAME_CHAPTER = 0.96;
+
+/** The share of the best verse's score at which a neighbour joins it. */
+const RIVAL_BEFORE = 0.9;
+const RIVAL_AFTER = 0.7;
 
 function grow(place, {scores, bonds, taken}) {
   const isFree = (other, bond) => bonds[bond] > 0 && !taken.has(other);
@@ -17,8 +22,7 @@ function grow(place, {scores, bonds, taken}) {
   if (
     isFree(first - 1, first - 1) &&
     (bonds[first - 1] === 1 ||
-      (isStrong(first - 1, P.back ?? 0.8) &&
-        bonds[first - 1] >= (P.bond ?? 0.4)))
+      (isStrong(first - 1, RIVAL_BEFORE) && bonds[first - 1] >= LEAST_BOND))
   ) {
     first -= 1;
   }
@@ -26,7 +30,7 @@ function grow(place, {scores, bonds, taken}) {
   while (last - first + 1 < MOST_VERSES && isFree(last + 1, last)) {
     const isShort = last - first + 1 < USUAL_VERSES;
     const belongs =
-      bonds[last] >= (P.bond ?? 0.4) || isStrong(last + 1, P.on ?? 0.7);
+      bonds[last] >= LEAST_BOND || isStrong(last + 1, RIVAL_AFTER);
     if (bonds[last] < 1 && !(isShort && belongs)) {
       break;
     }
@@ -59,7 +63,7 @@ export function choosePassages(scores, bonds) {
       .filter((other) => !taken.has(other.place))
       .map((other) =>
         CHAPTER_AT[other.place] === CHAPTER_AT[place]
-          ? {...other, score: other.score * (1 - P.spread)}
+          ? {...other, score: other.score * SAME_CHAPTER}
           : other,
       );
   }

@@ -1,9 +1,12 @@
 import {openIndexFile} from '../../../content/ask/index/indexFile.js';
 import {languageOf} from '../../../content/ask/index/text/terms.js';
-import {gatherEvidence} from './evidence.js';
+import {openGlossary} from './glossary.js';
+import {matchConcepts} from './matching.js';
 import {choosePassages} from './passages.js';
-import {readQuery} from './query.js';
+import {buildQuery} from './query.js';
 import {rankVerses} from './ranking.js';
+import {confidenceIn, LEAST_CONFIDENCE} from './relevance.js';
+import {readWords} from './words.js';
 
 /**
  * Opens the index that the step `ask/index` builds, and throws if it is absent.
@@ -14,20 +17,21 @@ import {rankVerses} from './ranking.js';
  */
 export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
+  const cutByGlossary = openGlossary();
 
   function retrieve(question, locale, {hints = []} = {}) {
     const language = languageOf(locale);
-    const query = readQuery(index, question, language, hints);
-    if (query.own.length + query.english.length + hints.length === 0) {
+    const words = readWords({index, cutByGlossary}, question, language);
+    const {asked, concepts} = buildQuery(index, words, language, hints);
+    if (concepts.length + hints.length === 0) {
       return {passages: [], relevant: false, confidence: 0};
     }
-    const evidence = gatherEvidence(index, query, language, hints);
-    const scores = rankVerses(index, evidence);
-    const confidence =
-      query.words.filter(({known}) => known).length / (query.words.length || 1);
+    const tallies = matchConcepts(index, concepts, language);
+    const scores = rankVerses(index, tallies, hints);
+    const confidence = confidenceIn(question, asked, hints);
     return {
       passages: choosePassages(scores, index.facts.bonds),
-      relevant: hints.length > 0 || confidence > 0.5,
+      relevant: confidence >= LEAST_CONFIDENCE,
       confidence,
     };
   }

@@ -1,47 +1,59 @@
 /** Our own guides and notes, whose words are those of today. */
-import {readdirSync, readFileSync} from 'node:fs';
 import {fromWire} from '../../../../logic/references/wire.js';
+import {loadLibrary} from '../../library.js';
 import {languageOf} from '../text/terms.js';
 import {linkTo} from '../verseOrder.js';
 
-const CITATION = /\[\[(.*?)\]\]/g;
+const CLAIM = /([^[\]]*)\[\[(.*?)\]\]/g;
 
-function entriesIn(name) {
-  const folder = new URL(`../../${name}/`, import.meta.url);
-  return readdirSync(folder)
-    .filter((file) => file.endsWith('.json'))
-    .sort()
-    .map((file) => JSON.parse(readFileSync(new URL(file, folder), 'utf8')));
-}
-
-const byLanguage = (byLocale) =>
+const byLanguage = (byLocale, textOf) =>
   Object.fromEntries(
-    Object.entries(byLocale).map(([locale, text]) => [
-      languageOf(locale),
-      [text].flat().join(' ').replace(CITATION, ' '),
-    ]),
+    Object.keys(byLocale).map((locale) => [languageOf(locale), textOf(locale)]),
   );
 
-const linksTo = (references) =>
-  references.map((wire) => linkTo(fromWire(wire))).filter(Boolean);
+const linksTo = (ranges) =>
+  ranges.map((range) => linkTo(range)).filter(Boolean);
 
-/** `{text, context, links}`: a subject's names, its prose and its passages. */
-export function readLibrary() {
-  const guides = entriesIn('guides').map(({title, terms, text, references}) => {
-    const names = Object.entries(title).map(([locale, name]) => [
-      locale,
-      [name, ...terms[locale]],
-    ]);
-    return {
-      text: byLanguage(Object.fromEntries(names)),
-      context: byLanguage(text),
-      links: linksTo(references),
-    };
-  });
-  const notes = entriesIn('traditions').map(({title, common, references}) => ({
-    text: byLanguage(title),
-    context: byLanguage(common),
-    links: linksTo(references),
+/** `[[reference, the words that lead up to it]]`, through a list of citations. */
+function claimsIn(prose) {
+  let claim = '';
+  return [...[prose].flat().join(' ').matchAll(CLAIM)].map(
+    ([, words, reference]) => {
+      claim = /\p{L}/u.test(words) ? words : claim;
+      return [reference, claim];
+    },
+  );
+}
+
+/** Each statement of some prose, in every language, linked to what it cites. */
+function claimDocuments(title, prose) {
+  const claims = byLanguage(
+    prose,
+    (locale) => new Map(claimsIn(prose[locale])),
+  );
+  return [...claims.en.keys()].map((reference) => ({
+    text: byLanguage(
+      claims,
+      (language) => claims[language].get(reference) ?? '',
+    ),
+    context: byLanguage(title, (locale) => title[locale]),
+    links: linksTo([fromWire(reference)]),
   }));
-  return [...guides, ...notes];
+}
+
+const subjectDocument = ({title, terms, ranges}) => ({
+  text: byLanguage(title, (locale) =>
+    [title[locale], ...(terms?.[locale] ?? [])].join(', '),
+  ),
+  links: linksTo(ranges),
+});
+
+export function readLibrary() {
+  const {guides, traditions} = loadLibrary();
+  return [...guides, ...traditions].flatMap((entry) => [
+    subjectDocument(entry),
+    ...[entry.text, entry.common, entry.note]
+      .filter(Boolean)
+      .flatMap((prose) => claimDocuments(entry.title, prose)),
+  ]);
 }

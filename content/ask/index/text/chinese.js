@@ -12,10 +12,12 @@ function simplify(letter) {
   return simplified.get(letter);
 }
 
+/** Other words for God, and letters that OpenCC leaves or takes too far. */
 const VARIANTS = {
   上帝: '神',
   天主: '神',
-  甚么: '什么',
+  甚幺: '什么',
+  幺: '么',
   祂: '他',
   祢: '你',
   妳: '你',

@@ -8,6 +8,7 @@ const LINKER = /(?<=[a-z]{2}[aiu])ng$/;
 /** One spelling for 1905 and today: Dios and Diyos, Cristo and Kristo. */
 const respell = (word) =>
   word
+    .replace(/(?<=[tp])h/g, '')
     .replace(/qu|c(?![eih])/g, 'k')
     .replace(/[cz]/g, 's')
     .replace(/j/g, 'h')

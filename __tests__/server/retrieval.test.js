@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {INDEX_FILE} from '../../content/ask/index/indexFile.js';
+import {entryDocuments} from '../../content/ask/index/readers/naves.js';
+import {VERSE_IDS} from '../../content/ask/index/verseOrder.js';
+import {rangesOverlap} from '../../logic/bible/verseIds.js';
+import {LOCALES} from '../../logic/localization/locales.js';
+import {fromWire} from '../../logic/references/wire.js';
+import {openRetriever} from '../../server/ask/retrieval/retriever.js';
+import {contentDir, needsContent} from '../support/builtContent.js';
+
+const withIndex = needsContent(INDEX_FILE);
+
+let retriever;
+const retrieve = (...question) =>
+  (retriever ??= openRetriever({contentDir})).retrieve(...question);
+
+const finds = ({passages}, reference) =>
+  passages
+    .slice(0, 5)
+    .some(({range}) => rangesOverlap(range, fromWire(reference)));
+
+test("reads Nave's citations under the titles above them", () => {
+  const [{text, links}] = entryDocuments(
+    'ANGER',
+    '-INSTANCES\n  -Of Cain GEN 4:5-8; 49:7',
+  );
+  assert.match(text.en, /ANGER.*INSTANCES.*Cain/);
+  assert.deepEqual(
+    links.map(({first, last}) => [VERSE_IDS[first], VERSE_IDS[last]]),
+    [
+      [1004005, 1004008],
+      [1049007, 1049007],
+    ],
+  );
+});
+
+test('finds the same passage in every language', withIndex, () => {
+  for (const [locale, question] of Object.entries({
+    en: 'Should I love my enemies?',
+    es: '¿Debo amar a mis enemigos?',
+    pt: 'Devo amar os meus inimigos?',
+    tl: 'Dapat ko bang mahalin ang mga kaaway ko?',
+    ko: '원수를 사랑해야 하나요?',
+    'zh-Hans': '我应该爱仇敌吗？',
+    'zh-Hant': '我應該愛仇敵嗎？',
+  })) {
+    const found = retrieve(question, locale);
+    assert.ok(found.relevant && finds(found, 'Matthew 5:43-45'), locale);
+  }
+});
+
+test('ignores case, accents and spacing', withIndex, () => {
+  assert.deepEqual(
+    retrieve('  QUE ES   LA ORACION', 'es'),
+    retrieve('¿Qué es la oración?', 'es'),
+  );
+});
+
+test('finds off-topic questions and nonsense irrelevant', withIndex, () => {
+  for (const question of [
+    'best pizza in Naples',
+    'asdf qwer',
+    'write me a sorting function',
+    '',
+  ]) {
+    assert.equal(retrieve(question, 'en').relevant, false, question);
+  }
+});
+
+test('raises a hinted passage', withIndex, () => {
+  const hints = [{topics: [], ranges: [fromWire('Psalm 131:2')], weight: 1}];
+  const rank = ({passages}) =>
+    passages.findIndex(({range}) => rangesOverlap(range, hints[0].ranges[0]));
+  assert.equal(rank(retrieve('a quiet soul like a child', 'en', {hints})), 0);
+});
+
+test('gives short, separate passages for any text', withIndex, () => {
+  const word = fc.oneof(
+    fc.constantFrom('love', 'Dios', '믿음', '祷告', 'David'),
+    fc.string({unit: 'grapheme'}),
+  );
+  const property = fc.property(
+    fc.array(word),
+    fc.constantFrom(...LOCALES),
+    (words, locale) => {
+      const {passages} = retrieve(words.join(' '), locale);
+      assert.ok(passages.length <= 12);
+      for (const {range, score} of passages) {
+        assert.ok(
+          score > 0 && range.end >= range.start && range.end - range.start < 6,
+        );
+        assert.equal(
+          passages.filter((other) => rangesOverlap(range, other.range)).length,
+          1,
+        );
+      }
+    },
+  );
+  fc.assert(property, {seed: 1, numRuns: 60});
+});
