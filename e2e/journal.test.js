@@ -26,7 +26,7 @@ async function signIn(phone, {email}) {
   await field(phone, 'E-mail').fill(email);
   await phone.page.getByLabel('Password', {exact: true}).fill(PASSWORD);
   await phone.byId('signInPage').getByRole('button', {name: 'Sign in'}).click();
-  await phone.sees('Up to date');
+  await phone.byId('signInPage').waitFor({state: 'detached'});
 }
 
 const titlesOf = async (user) =>
@@ -113,11 +113,11 @@ test('edits and drafts outlast a 401, unseen by the next user', async (t) => {
   await field(phone, 'Your words').fill('Half a thought');
   await first.post('/auth/sign-out');
   await phone.context.setOffline(false);
-  await field(phone, 'E-mail').waitFor();
-  await phone.page.goto('/journal');
-  await phone.press('Sign in');
 
   await signIn(phone, second);
+  assert.equal(await field(phone, 'Your words').inputValue(), '');
+  await phone.press('Back');
+  await phone.sees('Up to date');
   await phone.sees('Nothing here yet');
   assert.equal(await phone.byText(/Private|Half a/).count(), 0);
   assert.deepEqual(await titlesOf(second), []);
@@ -127,10 +127,32 @@ test('edits and drafts outlast a 401, unseen by the next user', async (t) => {
   await phone.press('Sync now');
   await signIn(phone, first);
   await phone.sees('Half a thought');
+  await phone.sees('Up to date');
   const {body} = await app.server.post('/auth/sign-in', {
     email: first.email,
     password: PASSWORD,
   });
   const firstAgain = app.server.withToken(body.token);
   assert.deepEqual(await titlesOf(firstAgain), ['1', '2', '3']);
+});
+
+test('signing out warns of unsynced edits, then clears the device', async (t) => {
+  const user = await app.server.signUp();
+  const phone = await openJournal(t, user);
+  await phone.goOffline();
+  await write(phone, 'Unsent', 'Only here');
+  await phone.page.goto('/my-account');
+  await phone.byText('Sign out').click();
+  await phone.sees('1 change or draft');
+  await phone.press('Sign out anyway');
+  await phone.byId('signOutPopup').waitFor({state: 'detached'});
+  const stored = await phone.page.evaluate(() => JSON.stringify(localStorage));
+  assert.doesNotMatch(stored, /Only here/);
+
+  await phone.context.setOffline(false);
+  await phone.page.goto('/journal');
+  await phone.press('Sign in');
+  await signIn(phone, user);
+  await phone.sees('Up to date');
+  await phone.sees('Nothing here yet');
 });
