@@ -137,6 +137,23 @@ test('a reply that arrives after sign-out is not stored', async () => {
   );
 });
 
+test('a new device gets every page, through a lost reply and a delete', async () => {
+  const user = await server.signUp();
+  const journal = Array.from({length: 300}, () =>
+    entryOf({body: 'a'.repeat(10_000)}),
+  );
+  await user.post('/sync', {journal});
+  const device = await startDevice(user);
+  const events = [
+    () => user.post('/sync', {journal: [{...journal[0], deleted: true}]}),
+    null,
+    loseReply,
+  ];
+  device.inFlight = () => events.shift()?.();
+  await device.sync();
+  assert.equal(device.list().length, journal.length - 1);
+});
+
 const stepSchema = fc.record({
   device: fc.nat(2),
   entry: fc.nat(2),

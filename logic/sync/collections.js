@@ -39,3 +39,12 @@ export const fromLists = (lists) =>
   COLLECTION_NAMES.flatMap((collection) =>
     lists[collection].map((record) => ({collection, record})),
   );
+
+export const lastOfEach = (changes) => [
+  ...new Map(
+    changes.map((change) => [
+      `${change.collection}/${change.record.id}`,
+      change,
+    ]),
+  ).values(),
+];

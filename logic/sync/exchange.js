@@ -1,9 +1,10 @@
-import {COLLECTIONS, fromLists, toLists} from './collections.js';
+import {COLLECTIONS, fromLists, lastOfEach, toLists} from './collections.js';
 import {editKey} from './shelf.js';
 
 // Well under the server's limits, to pass a slow line within the timeout.
 const BATCH_RECORDS = 500;
 const BATCH_CHARACTERS = 200_000;
+const MOST_PAGES_PER_WRITE = 8;
 
 const keyOf = ({collection, record}) => editKey(collection, record.id);
 
@@ -33,6 +34,24 @@ export const toRequest = (batch, cursor, expectedUserId) => ({
     })),
   ),
 });
+
+/**
+ * A reply and the pages after it as one, since a write of the copies costs
+ * nearly as much for one page as for many. A failure keeps what came before.
+ */
+export async function withNextPages(first, pullAfter) {
+  const pages = [first];
+  let last = first;
+  while (last.more && pages.length < MOST_PAGES_PER_WRITE) {
+    const page = await pullAfter(last.cursor).catch(() => null);
+    if (!page) {
+      break;
+    }
+    pages.push(page);
+    last = page;
+  }
+  return {...last, ...toLists(lastOfEach(pages.flatMap(fromLists)))};
+}
 
 /**
  * What a reply means for the device: the keys that may leave the queue, and

@@ -6,6 +6,7 @@ import {
   nextBatch,
   readReply,
   toRequest,
+  withNextPages,
 } from './exchange.js';
 import {editKey, openShelf} from './shelf.js';
 import {withEdit} from './versions.js';
@@ -150,10 +151,13 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
         await alignCopies();
         return [await nextBatch(shelf, refused), state.cursor];
       }, started);
-      const reply = await send(toRequest(batch, cursor, started.owner));
-      for (const {collection, id, code} of reply.refused) {
+      const first = await send(toRequest(batch, cursor, started.owner));
+      for (const {collection, id, code} of first.refused) {
         refused.set(editKey(collection, id), code);
       }
+      const reply = await withNextPages(first, (after) =>
+        send(toRequest([], after, started.owner)),
+      );
       more = await forOwner(() => {
         // The copies were wiped if the user left and came back meanwhile.
         if (shelf !== started) {

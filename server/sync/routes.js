@@ -1,16 +1,14 @@
 import {syncReplySchema, syncRequestSchema} from '../../logic/api/sync.js';
-import {MAX_BATCH_BYTES, toLists} from '../../logic/sync/collections.js';
+import {
+  MAX_BATCH_BYTES,
+  lastOfEach,
+  toLists,
+} from '../../logic/sync/collections.js';
 import {emptyWriteAheadLog} from '../database/sqlite.js';
 import {ApiError} from '../errors.js';
 import {checkRecords} from './checkRecords.js';
 import {pullPage} from './pull.js';
 import {pushRecords} from './push.js';
-
-const keyOf = ({collection, record}) => `${collection}/${record.id}`;
-
-const lastOfEach = (changes) => [
-  ...new Map(changes.map((change) => [keyOf(change), change])).values(),
-];
 
 export default async function syncRoutes(app) {
   const {db, settings} = app;
