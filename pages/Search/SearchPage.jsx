@@ -144,7 +144,7 @@ export default function SearchPage(props) {
             )
           }
           ListHeaderComponent={
-            <View style={styles.head}>
+            <View aria-busy={search.loading} style={styles.head}>
               <SearchFilters
                 onScope={setScope}
                 onTranslation={setTranslationId}

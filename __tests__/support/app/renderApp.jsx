@@ -15,6 +15,10 @@ jest.mock('../../../data/device/serverAddress', () => ({
 }));
 NativeModules.NotifeeApiModule = createNotifyKitStandIn().native;
 
+export function serveFrom(address) {
+  mockServer.address = address;
+}
+
 /** Runs the real server beside this test file: Jest can't load it in process. */
 export function withServer() {
   let child;
