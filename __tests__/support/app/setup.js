@@ -20,9 +20,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-image', () => ({
-  Image: Object.assign((props) => require('react-native').Image(props), {
-    prefetch: jest.fn(async () => true),
-  }),
+  Image: Object.assign(
+    (props) =>
+      require('react').createElement(require('react-native').Image, props),
+    {
+      prefetch: jest.fn(async () => true),
+    },
+  ),
 }));
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({}))}));
 jest.mock('react-native-video', () => 'Video');
