@@ -17,11 +17,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
   const files = require('../support/app/filesStandIn');
   return {...files, pathForGroup: async () => files.DocumentDirectoryPath};
 });
-jest.mock('expo-image', () => {
-  const {View} = require('react-native');
-  const prefetch = jest.fn(async () => true);
-  return {Image: Object.assign((props) => <View {...props} />, {prefetch})};
-});
 
 const server = withServer();
 
