@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {normalizeCode} from '../access/codes.js';
+import {countCharacters, isLongerThan} from '../characters.js';
 import {languageSchema, rule} from './common.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -13,8 +14,6 @@ const EMAIL = new RegExp(
   `^${EMAIL_PART}(\\.${EMAIL_PART})*@${EMAIL_PART}(\\.${EMAIL_PART})+$`,
   'u',
 );
-
-const characterCount = (text) => [...text.normalize('NFC')].length;
 
 export const emailSchema = z
   .string()
@@ -29,7 +28,7 @@ export const emailSchema = z
 const passwordSchema = z
   .string()
   .refine(
-    (password) => characterCount(password) <= MAX_PASSWORD_LENGTH,
+    (password) => !isLongerThan(password, MAX_PASSWORD_LENGTH),
     rule(
       'password_too_long',
       `A password has at most ${MAX_PASSWORD_LENGTH} characters.`,
@@ -43,7 +42,7 @@ const currentPasswordSchema = passwordSchema.refine(
 
 /** The server also refuses the commonest ones: that list is too big to ship. */
 const newPasswordSchema = passwordSchema.refine(
-  (password) => characterCount(password) >= MIN_PASSWORD_LENGTH,
+  (password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
   rule(
     'password_too_short',
     `A password needs at least ${MIN_PASSWORD_LENGTH} characters.`,

@@ -1,11 +1,8 @@
 import {z} from 'zod';
 
-import {countCharacters} from '../ask/question.js';
+import {isLongerThan} from '../characters.js';
 import {FEELINGS, MAX_NOTE_LENGTH} from '../pray/rules.js';
 import {languageSchema, rule} from './common.js';
-
-/** Room for the longest emoji, and a bound on stacked accents. */
-const MAX_NOTE_CODE_UNITS = MAX_NOTE_LENGTH * 16;
 
 export const prayerParamsSchema = z.object({id: z.string().max(100)});
 
@@ -38,9 +35,7 @@ export const createPrayerSchema = z.object({
     // PostgreSQL can't store NUL.
     .overwrite((note) => note.replace(/[^\P{Cc}\n]/gu, ' ').trim())
     .refine(
-      (note) =>
-        note.length <= MAX_NOTE_CODE_UNITS &&
-        countCharacters(note) <= MAX_NOTE_LENGTH,
+      (note) => !isLongerThan(note, MAX_NOTE_LENGTH),
       rule(
         'prayer_note_too_long',
         `A note can have up to ${MAX_NOTE_LENGTH} characters.`,

@@ -1,9 +1,10 @@
+import {isLongerThan} from '../characters.js';
+
 export const ENTRY_KINDS = ['prayer', 'reflection', 'gratitude'];
 export const MAX_LENGTHS = {title: 120, body: 10_000};
 
-/** Counts characters as a reader does for most text: an emoji is one. */
 export const isTooLong = (field, text) =>
-  text.length > MAX_LENGTHS[field] && [...text].length > MAX_LENGTHS[field];
+  isLongerThan(text, MAX_LENGTHS[field]);
 
 export const isBlank = ({title, body}) => `${title}${body}`.trim() === '';
 

@@ -1,5 +1,7 @@
+import {isLongerThan} from '../characters.js';
+
 export const MARK_KINDS = ['highlight', 'bookmark', 'note'];
 export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink', 'orange'];
 export const MAX_NOTE_LENGTH = 10_000;
 
-export const isNoteTooLong = (text) => [...text].length > MAX_NOTE_LENGTH;
+export const isNoteTooLong = (text) => isLongerThan(text, MAX_NOTE_LENGTH);

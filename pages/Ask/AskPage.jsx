@@ -17,10 +17,10 @@ import {draftChanged, selectAsk} from '../../data/store/ask';
 import {selectSettings} from '../../data/store/settings';
 import {
   MAX_QUESTION_LENGTH,
-  countCharacters,
   isBlankQuestion,
   isQuestionTooLong,
 } from '../../logic/ask/question';
+import {countCharacters} from '../../logic/characters';
 import EarlierAnswers from './EarlierAnswers';
 import RemainingCount from './RemainingCount';
 import useAsking from './useAsking';

@@ -8,7 +8,7 @@ import ChoiceChips from '../../components/inputs/ChoiceChips';
 import FormikField from '../../components/inputs/FormikField';
 import Caption from '../../components/text/Caption';
 import {wishChanged} from '../../data/store/pray/creating';
-import {countCharacters} from '../../logic/ask/question';
+import {countCharacters} from '../../logic/characters';
 import {FEELINGS, MAX_NOTE_LENGTH} from '../../logic/pray/rules';
 
 const pageId = 'createPrayerPage';
