@@ -83,6 +83,25 @@ test('a guest opens three prayers a day, and reads them again offline', async (t
   await phone.byId('paywallPage').waitFor();
 });
 
+test('free prayers and plans that were never opened are there offline, uncounted', async (t) => {
+  const user = await app.server.signUp();
+  const phone = await app.open(t, {user, timezoneId: 'UTC'});
+  await phone.page.waitForFunction(() => {
+    const {prayer = {}} = JSON.parse(
+      localStorage['state.prayLibrary.v1'] ?? '{}',
+    );
+    return Object.keys(prayer).length === 6;
+  });
+  assert.deepEqual((await user.get('/prayers/opened')).body.opened, []);
+
+  await phone.goOffline();
+  await phone.page.goto(`/plan/${FREE_PLAN.id}`);
+  await phone.sees(FREE_PLAN.days[0].practice);
+  await phone.page.goto('/pray');
+  await readPrayer(phone, 'grief');
+  await phone.sees('Free prayers left today: 2');
+});
+
 test('prayers opened on another device count on this one', async (t) => {
   const user = await app.server.signUp();
   await user.get('/prayers/worry');

@@ -146,3 +146,28 @@ test("a day on each of two devices makes one account's streak of 2", async (t) =
   }
   assert.ok(await streak.isVisible());
 });
+
+test("hiding the streak reaches the account's other device", async (t) => {
+  const user = await app.server.signUp();
+  const open = () => app.open(t, {user, path: '/more'});
+  const sync = async (phone) => {
+    await phone.press('Journal', 'tab');
+    await phone.press('Sync now');
+    await phone.sees('Up to date');
+    await phone.press('More', 'tab');
+  };
+  const showsSwitch = ({page}, checked) =>
+    page.getByRole('switch', {name: 'Hide streak', checked}).waitFor();
+
+  const [first, second] = [await open(), await open()];
+  for (const [from, to, hidden] of [
+    [first, second, true],
+    [second, first, false],
+  ]) {
+    await from.press('Hide streak', 'switch');
+    await showsSwitch(from, hidden);
+    await sync(from);
+    await sync(to);
+    await showsSwitch(to, hidden);
+  }
+});

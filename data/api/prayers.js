@@ -9,9 +9,14 @@ import {request} from './client';
 export const fetchPrayers = (language) =>
   request({url: '/prayers', params: {language}}, prayerListSchema);
 
-export const fetchPrayer = (language, id) =>
+export const fetchPrayer = (language, id, {asGuest} = {}) =>
   request(
-    {url: `/prayers/${encodeURIComponent(id)}`, params: {language}},
+    {
+      url: `/prayers/${encodeURIComponent(id)}`,
+      params: {language},
+      // axios never overwrites a header that is false.
+      headers: asGuest && {Authorization: false},
+    },
     writtenPrayerSchema,
   );
 

@@ -76,6 +76,7 @@ export const pushedRecordSchemas = {
   }),
   activeDays: setMember(z.iso.date()),
   planDays: setMember(z.string().regex(/^[\w-]{1,64}\/[1-7]$/)),
+  streakChoices: setMember(z.string().regex(/^\d{1,15}\/(hidden|shown)$/)),
 };
 
 const perCollection = (schema) =>

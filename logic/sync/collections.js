@@ -21,6 +21,7 @@ export const COLLECTIONS = {
   recovered: {limit: 5000, erased: {title: '', body: ''}},
   activeDays: {limit: 40_000, isSet: true},
   planDays: {limit: 10_000, isSet: true},
+  streakChoices: {limit: 10_000, isSet: true},
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

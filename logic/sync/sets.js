@@ -1,6 +1,6 @@
 // On the device a set is `{member: the time when it was first added}`.
 
-export const NO_SETS = {activeDays: {}, planDays: {}};
+export const NO_SETS = {activeDays: {}, planDays: {}, streakChoices: {}};
 
 /** The union. Sets that gain nothing keep their identity. */
 export function addMembers(sets, changes) {
@@ -20,6 +20,21 @@ export function addMembers(sets, changes) {
 }
 
 export const planDayId = (planId, day) => `${planId}/${day}`;
+
+const latestChoice = (streakChoices) =>
+  Object.keys(streakChoices)
+    .sort()
+    .map((id) => id.split('/'))
+    .reduce((a, b) => (Number(b[0]) >= Number(a[0]) ? b : a), [0, 'shown']);
+
+export const isStreakHidden = (streakChoices) =>
+  latestChoice(streakChoices)[1] === 'hidden';
+
+/** It follows every choice that the device knows of, whatever its clock says. */
+export function streakChoiceId(streakChoices, hidden, now) {
+  const time = Math.max(now, Number(latestChoice(streakChoices)[0]) + 1);
+  return `${time}/${hidden ? 'hidden' : 'shown'}`;
+}
 
 /** `{[planId]: {completedDays, startedAt, updatedAt}}` */
 export function progressByPlan(planDays) {

@@ -41,7 +41,7 @@ export async function openShelf(storage, owner) {
   const [sets, device] = await read(['sets', 'device']);
   const shelf = {
     owner,
-    sets: sets ?? NO_SETS,
+    sets: {...NO_SETS, ...sets},
     device,
     queued: new Set((await allKeys()).filter(isEditKey)),
     keys: allKeys,

@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import useAttempt from '../../components/hooks/useAttempt';
 import useStrings from '../../components/hooks/useStrings';
 import ListRow from '../../components/rows/ListRow';
 import SwitchRow from '../../components/rows/SwitchRow';
-import {
-  selectStreakHidden,
-  streakHiddenChanged,
-} from '../../data/store/daily/habit';
+import {selectStreakHidden, setStreakHidden} from '../../data/store/sync';
 
 export default function DailyRows() {
   const dispatch = useDispatch();
+  const attempt = useAttempt();
   const navigation = useNavigation();
   const streakHidden = useSelector(selectStreakHidden);
   const {t} = useStrings();
@@ -23,7 +22,7 @@ export default function DailyRows() {
       />
       <SwitchRow
         icon="fire-off"
-        onChange={(hidden) => dispatch(streakHiddenChanged(hidden))}
+        onChange={(hidden) => attempt(() => dispatch(setStreakHidden(hidden)))}
         title={t('morePage.hideStreak')}
         value={streakHidden}
       />

@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import useStrings from '../../components/hooks/useStrings';
 import useToday from '../../components/hooks/useToday';
 import Page from '../../components/layout/Page';
-import {selectStreakHidden} from '../../data/store/daily/habit';
+import {selectStreakHidden} from '../../data/store/sync';
 import {localMoment} from '../../logic/localization/formats';
 import {SPACING} from '../../styles/metrics';
 import AskEntry from '../Ask/AskEntry';

@@ -1,5 +1,10 @@
 import {toLists} from '../../logic/sync/collections.js';
-import {NO_SETS, addMembers, progressByPlan} from '../../logic/sync/sets.js';
+import {
+  NO_SETS,
+  addMembers,
+  isStreakHidden,
+  progressByPlan,
+} from '../../logic/sync/sets.js';
 import {readAllChanges} from './pull.js';
 
 export default async function exportSyncedRecords(db, userId) {
@@ -9,7 +14,7 @@ export default async function exportSyncedRecords(db, userId) {
   // Versions mean something only to the devices.
   live.forEach(({record}) => delete record.version);
   const {journal, marks, recovered} = toLists(live);
-  const {activeDays, planDays} = addMembers(
+  const {activeDays, planDays, streakChoices} = addMembers(
     NO_SETS,
     live.filter(({collection}) => collection in NO_SETS),
   );
@@ -18,6 +23,7 @@ export default async function exportSyncedRecords(db, userId) {
     marks,
     recovered,
     activeDays: Object.keys(activeDays).sort(),
+    streakHidden: isStreakHidden(streakChoices),
     planProgress: progressByPlan(planDays),
   };
 }

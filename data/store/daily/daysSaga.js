@@ -1,15 +1,5 @@
 import {eventChannel} from 'redux-saga';
-import {
-  call,
-  cancel,
-  fork,
-  delay,
-  put,
-  putResolve,
-  race,
-  select,
-  take,
-} from 'redux-saga/effects';
+import {call, delay, put, putResolve, select, take} from 'redux-saga/effects';
 
 import {addDays, datesFrom} from '../../../logic/daily/dates';
 import {scriptureOfDay} from '../../../logic/daily/scripture';
@@ -18,8 +8,8 @@ import {fromWire} from '../../../logic/references/wire';
 import {fetchDay, paintingUrl} from '../../api/daily';
 import {keepPictures} from '../../device/pictures';
 import {publishWidgetDays} from '../../device/widgets';
-import {foregrounded, reconnected} from '../appStatus';
 import {selectInstalled} from '../downloads';
+import {keepRestarting} from '../restarting';
 import {loadVerses} from '../scripture';
 import {selectSettings} from '../settings';
 import {currentDate, watchDate} from './calendar';
@@ -108,34 +98,18 @@ function* refreshUntilBuilt(settings) {
   }
 }
 
-function* editionChange({defaultTranslationId, uiLanguage, onboarded}) {
-  let now;
-  do {
-    yield take('*');
-    now = yield select(selectSettings);
-  } while (
-    now.defaultTranslationId === defaultTranslationId &&
-    now.uiLanguage === uiLanguage &&
-    now.onboarded === onboarded
-  );
+function selectEdition(state) {
+  const {defaultTranslationId, uiLanguage} = selectSettings(state);
+  return {defaultTranslationId, uiLanguage};
 }
 
 export function* daysSaga() {
   const newDates = eventChannel(watchDate);
   try {
-    while (true) {
-      const settings = yield select(selectSettings);
-      const refreshing =
-        settings.onboarded && (yield fork(refreshUntilBuilt, settings));
-      yield race([
-        call(editionChange, settings),
-        take(newDates),
-        take([daysRequested.type, foregrounded.type, reconnected.type]),
-      ]);
-      if (refreshing) {
-        yield cancel(refreshing);
-      }
-    }
+    yield call(keepRestarting, refreshUntilBuilt, selectEdition, [
+      take(newDates),
+      take(daysRequested.type),
+    ]);
   } finally {
     newDates.close();
   }

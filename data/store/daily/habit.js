@@ -5,18 +5,12 @@ import {userLeft} from '../session';
 import {recordActiveDay} from '../sync';
 import {currentDate} from './calendar';
 
-const stored = z.object({
-  streakHidden: z.boolean(),
-  devotionalDoneOn: z.iso.date().nullable(),
-});
+const stored = z.object({devotionalDoneOn: z.iso.date().nullable()});
 
 const slice = createSlice({
   name: 'habit',
-  initialState: {streakHidden: false, devotionalDoneOn: null},
+  initialState: {devotionalDoneOn: null},
   reducers: {
-    streakHiddenChanged(state, {payload}) {
-      state.streakHidden = payload;
-    },
     devotionalDone(state, {payload: date}) {
       state.devotionalDoneOn = date;
     },
@@ -26,13 +20,11 @@ const slice = createSlice({
       state.devotionalDoneOn = null;
     }),
   selectors: {
-    selectStreakHidden: (state) => state.streakHidden,
     selectDevotionalDoneOn: (state) => state.devotionalDoneOn,
   },
 });
 
-export const {streakHiddenChanged} = slice.actions;
-export const {selectStreakHidden, selectDevotionalDoneOn} = slice.selectors;
+export const {selectDevotionalDoneOn} = slice.selectors;
 
 export const countToday = () => recordActiveDay(currentDate());
 

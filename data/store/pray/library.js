@@ -44,8 +44,8 @@ const slice = createSlice({
 
 export const {selectKept} = slice.selectors;
 
-export const fetchItem = (item) => async (dispatch) => {
-  const content = await FETCHERS[item.shelf](item.locale, item.id);
+export const fetchItem = (item, options) => async (dispatch) => {
+  const content = await FETCHERS[item.shelf](item.locale, item.id, options);
   dispatch(slice.actions.itemFetched({item, content}));
   return content;
 };

@@ -9,7 +9,9 @@ export {
   recordPlanDay,
   selectActiveDays,
   selectPlanProgress,
+  selectStreakHidden,
   selectUnsyncedCount,
+  setStreakHidden,
 } from './records';
 
 async function prepare({dispatch, getState}) {

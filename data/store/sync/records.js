@@ -1,6 +1,12 @@
 import {createAction, createSelector, createSlice} from '@reduxjs/toolkit';
 
-import {NO_SETS, planDayId, progressByPlan} from '../../../logic/sync/sets';
+import {
+  NO_SETS,
+  isStreakHidden,
+  planDayId,
+  progressByPlan,
+  streakChoiceId,
+} from '../../../logic/sync/sets';
 import {replica} from '../../database/replica';
 import {sessionOpened, userLeft} from '../session';
 
@@ -56,6 +62,10 @@ export const slice = createSlice({
       (state) => state.sets.activeDays,
       (days) => Object.keys(days).sort(),
     ),
+    selectStreakHidden: createSelector(
+      (state) => state.sets.streakChoices,
+      isStreakHidden,
+    ),
     selectPlanProgress: createSelector(
       (state) => state.sets.planDays,
       progressByPlan,
@@ -70,6 +80,7 @@ export const {
   selectSyncPhase,
   selectSyncProblem,
   selectActiveDays,
+  selectStreakHidden,
   selectPlanProgress,
 } = slice.selectors;
 
@@ -84,6 +95,12 @@ export const saveRecords = (collection, records) =>
 
 export const recordActiveDay = (date) =>
   editing(() => replica.addToSet('activeDays', date));
+
+export const setStreakHidden = (hidden) => (dispatch, getState) => {
+  const {streakChoices} = slice.selectSlice(getState()).sets;
+  const id = streakChoiceId(streakChoices, hidden, Date.now());
+  return dispatch(editing(() => replica.addToSet('streakChoices', id)));
+};
 
 export const recordPlanDay = (planId, day) =>
   editing(() => replica.addToSet('planDays', planDayId(planId, day)));
