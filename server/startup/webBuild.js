@@ -31,31 +31,39 @@ function lastChange(path) {
   );
 }
 
-/** In a checkout, builds the browser app if it is absent or out of date. */
-export async function buildWebAppIfStale() {
+export const canBuildWebApp = () =>
+  NEEDED_TO_BUILD.every((path) => existsSync(join(ROOT, path)));
+
+/**
+ * In a checkout, builds the browser app if it is absent or out of date.
+ * Resolves whether there is one to serve.
+ */
+export async function buildWebAppIfStale(say = console.log) {
   const builtAt = lastChange(join(OUTPUT, 'index.html'));
-  if (!NEEDED_TO_BUILD.every((path) => existsSync(join(ROOT, path)))) {
+  if (!canBuildWebApp()) {
     if (!builtAt) {
-      console.log(
-        'Missing the browser app: web/dist is absent, and only a checkout with Vite can build it. The API works without it.',
+      say(
+        'Missing the browser app: web/dist is absent, and only a checkout with its development packages (npm ci) can build it. The API works without it.',
       );
     }
-    return;
+    return builtAt > 0;
   }
   if (SOURCES.every((path) => lastChange(join(ROOT, path)) < builtAt)) {
-    return;
+    return true;
   }
-  console.log('Building the browser app');
+  say('Building the browser app');
   try {
     await promisify(exec)('npm run build:web', {
       cwd: ROOT,
       env: {...process.env, NODE_ENV: 'production'},
       maxBuffer: Infinity,
     });
-    console.log('Built the browser app');
+    say('Built the browser app');
+    return true;
   } catch (error) {
-    console.log(
+    say(
       `The browser app failed to build. The API works without it.\n${error.stderr}`,
     );
+    return false;
   }
 }
