@@ -1,7 +1,6 @@
 import {fileURLToPath} from 'node:url';
 
 import Fastify from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 
 import {createPasswords} from './accounts/passwords.js';
 import {createBibleLibrary} from './bibles/library.js';
@@ -13,6 +12,7 @@ import {handleError} from './http/errorHandler.js';
 import {enableFiles, serveWebApp} from './http/files.js';
 import {loggerOptions} from './http/logging.js';
 import {limitRates} from './http/rateLimits.js';
+import {useZodSchemas} from './http/schemas.js';
 import {sendSecurityHeaders} from './http/securityHeaders.js';
 import {loadFromTopics} from './topics.js';
 import {createDailyCounts} from './usage/dailyCounts.js';
@@ -71,8 +71,7 @@ export async function buildServer(
   });
   addServices(app, {settings, db, now, passwordCost});
   app.addHook('onRoute', onRoute);
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  useZodSchemas(app);
   app.setErrorHandler(handleError);
   acceptJsonBodies(app);
   app.addHook('preValidation', dropBlankParameters);

@@ -16,7 +16,7 @@ const wrongPassword = (field) =>
   new ApiError(403, 'wrong_password', "The password isn't right.", {field});
 
 export default async function accountRoutes(app, {limitGuesses}) {
-  const {db, passwords, settings} = app;
+  const {db, passwords} = app;
   const exporters = await loadFromTopics('userData.js');
   const guarded = (summary, body) => ({
     onRequest: app.limitAttempts,
@@ -85,9 +85,7 @@ export default async function accountRoutes(app, {limitGuesses}) {
     async (request, reply) => {
       const user = await confirmPassword(request, 'password');
       await deleteUser(db, user.id);
-      if (!settings.DATABASE_URL) {
-        await emptyWriteAheadLog(db);
-      }
+      await emptyWriteAheadLog(db);
       return reply.code(204).send();
     },
   );

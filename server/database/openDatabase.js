@@ -5,7 +5,7 @@ import {Kysely, Migrator} from 'kysely';
 
 import {OperatorError} from '../errors.js';
 import {postgresDialect} from './postgres.js';
-import {SQLITE_FILE, sqliteDialect} from './sqlite.js';
+import {openSqlite, SQLITE_FILE} from './sqlite.js';
 
 const MIGRATIONS = new URL('../migrations/', import.meta.url);
 
@@ -36,11 +36,9 @@ async function migrate(db) {
 /** The accounts database as a Kysely instance, migrated to the latest form. */
 export async function openDatabase({DATABASE_URL, DATA_DIR}) {
   try {
-    const db = new Kysely({
-      dialect: DATABASE_URL
-        ? postgresDialect(DATABASE_URL)
-        : sqliteDialect(DATA_DIR),
-    });
+    const db = DATABASE_URL
+      ? new Kysely({dialect: postgresDialect(DATABASE_URL)})
+      : openSqlite(DATA_DIR);
     await migrate(db);
     return db;
   } catch (cause) {

@@ -2,29 +2,13 @@ import {closeSync, existsSync, mkdirSync, openSync} from 'node:fs';
 import {join} from 'node:path';
 
 import Database from 'better-sqlite3';
-import {
-  CompiledQuery,
-  sql,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-} from 'kysely';
+import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
+
+import {DurableDriver} from './sqliteDriver.js';
 
 export const SQLITE_FILE = 'accounts.db';
 
-class WriteFirstDriver extends SqliteDriver {
-  // A plain `begin` that reads and then writes fails at once, without
-  // waiting, when an operator's command has written in between.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-
-  // SQLite rolls back by itself on a full disk; a second rollback would fail
-  // and hide that cause.
-  async rollbackTransaction(connection) {
-    await super.rollbackTransaction(connection).catch(() => {});
-  }
-}
+const drivers = new WeakMap();
 
 /** Makes a migration all or nothing, which Kysely leaves off for SQLite. */
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -39,7 +23,9 @@ function openFile(dataDir) {
   createPrivately(file);
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
+  // The driver flushes commits and empties the log, both off the event loop.
+  database.pragma('synchronous = NORMAL');
+  database.pragma('wal_autocheckpoint = 0');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   return database;
@@ -52,14 +38,21 @@ export function createPrivately(file) {
   }
 }
 
-export function sqliteDialect(dataDir) {
-  const config = {database: openFile(dataDir)};
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteFirstDriver(config),
-    createAdapter: () => new AtomicMigrationAdapter(),
+export function openSqlite(dataDir) {
+  const database = openFile(dataDir);
+  const driver = new DurableDriver(database);
+  const db = new Kysely({
+    dialect: Object.assign(new SqliteDialect({database}), {
+      createDriver: () => driver,
+      createAdapter: () => new AtomicMigrationAdapter(),
+    }),
   });
+  drivers.set(db, driver);
+  return db;
 }
 
-/** The log keeps old copies of pages, deleted text included, until emptied. */
-export const emptyWriteAheadLog = (db) =>
-  sql`pragma wal_checkpoint(truncate)`.execute(db);
+/**
+ * SQLite's log keeps old copies of pages, deleted text included, until it is
+ * emptied. On PostgreSQL this does nothing.
+ */
+export const emptyWriteAheadLog = async (db) => drivers.get(db)?.emptyLog();

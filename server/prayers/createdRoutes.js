@@ -92,7 +92,7 @@ export default async function createdRoutes(app) {
       },
     },
     async ({user}, reply) => {
-      if ((await deletePrayers(db, user.id)) && !app.settings.DATABASE_URL) {
+      if (await deletePrayers(db, user.id)) {
         await emptyWriteAheadLog(db);
       }
       return reply.code(204).send();

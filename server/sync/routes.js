@@ -11,7 +11,7 @@ import {pullPage} from './pull.js';
 import {pushRecords} from './push.js';
 
 export default async function syncRoutes(app) {
-  const {db, settings} = app;
+  const {db} = app;
 
   app.post(
     '/sync',
@@ -33,7 +33,7 @@ export default async function syncRoutes(app) {
       const {pushes, refused} = checkRecords(body, now);
       const outcomes = await pushRecords(db, user.id, pushes, {cursor, now});
       const all = (field) => outcomes.flatMap((each) => each[field] || []);
-      if (all('erasedText').length > 0 && !settings.DATABASE_URL) {
+      if (all('erasedText').length > 0) {
         await emptyWriteAheadLog(db);
       }
       const page = await pullPage(db, user.id, cursor);
