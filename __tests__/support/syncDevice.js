@@ -73,6 +73,11 @@ export async function startDevice(user, now = () => new Date()) {
     },
     copies: {
       readState: async () => copiesState,
+      readAfter: async (name, afterId, limit) =>
+        device
+          .list(name)
+          .filter(({id}) => id > afterId)
+          .slice(0, limit),
       write: writing((changes, state, {wipe} = {}) => {
         if (wipe) {
           rows.clear();
@@ -114,7 +119,7 @@ export async function startDevice(user, now = () => new Date()) {
           ({collection, record}) => collection === name && !record.deleted,
         )
         .map(({record}) => record)
-        .sort((a, b) => a.id.localeCompare(b.id)),
+        .sort((a, b) => (a.id < b.id ? -1 : 1)),
     bodies: (name) => device.list(name).map(({body}) => body),
     edit: (fields) => device.save({...device.list()[0], ...fields}),
   });

@@ -43,6 +43,13 @@ export const copies = {
     return (await database.all(sql))[0];
   },
 
+  async readAfter(table, id, limit) {
+    const database = await userDatabase();
+    const sql = `SELECT record FROM ${table} WHERE id > ? ORDER BY id LIMIT ?`;
+    const rows = await database.all(sql, [id, limit]);
+    return rows.map(({record}) => JSON.parse(record));
+  },
+
   async write(changes, {owner, cursor, editCount}, {wipe} = {}) {
     const database = await userDatabase();
     const lists = toLists(changes);

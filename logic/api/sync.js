@@ -112,6 +112,8 @@ const pulledRecordSchema = z.looseObject({
 export const syncReplySchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
+  // The server was restored from a backup that is older than the cursor.
+  resend: z.literal(true).optional(),
   ...perCollection(z.array(pulledRecordSchema)),
   refused: z.array(
     z.object({

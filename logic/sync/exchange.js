@@ -1,4 +1,10 @@
-import {COLLECTIONS, fromLists, lastOfEach, toLists} from './collections.js';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  fromLists,
+  lastOfEach,
+  toLists,
+} from './collections.js';
 import {editKey} from './shelf.js';
 
 // Well under the server's limits, to pass a slow line within the timeout.
@@ -11,15 +17,44 @@ const keyOf = ({collection, record}) => editKey(collection, record.id);
 export const isMember = ({collection}) => COLLECTIONS[collection].isSet;
 export const isRecord = (change) => !isMember(change);
 
-/** The oldest queued edits that fit one request, passing over `skipped`. */
-export async function nextBatch(shelf, skipped) {
-  const keys = [...shelf.queued].filter((key) => !skipped.has(key));
+function fitOneRequest(changes) {
   let characters = 0;
-  return (await shelf.read(keys.slice(0, BATCH_RECORDS))).filter((change) => {
+  return changes.slice(0, BATCH_RECORDS).filter((change) => {
     const fits = characters < BATCH_CHARACTERS;
     characters += JSON.stringify(change).length;
     return fits;
   });
+}
+
+/** The oldest queued edits that fit one request, passing over `skipped`. */
+export async function nextBatch(shelf, skipped) {
+  const keys = [...shelf.queued].filter((key) => !skipped.has(key));
+  return fitOneRequest(await shelf.read(keys.slice(0, BATCH_RECORDS)));
+}
+
+/**
+ * Passes all that the device holds to `push`, a batch at a time. The queue has
+ * no room for it, so records come straight from `readCopies`, in order of id.
+ */
+export async function pushEverything(sets, readCopies, push) {
+  const readMembers = (collection, afterId) =>
+    Object.keys(sets[collection])
+      .filter((id) => id > afterId)
+      .sort()
+      .map((id) => ({id, updatedAt: sets[collection][id]}));
+
+  for (const collection of COLLECTION_NAMES) {
+    const read = isMember({collection}) ? readMembers : readCopies;
+    let records = await read(collection, '', BATCH_RECORDS);
+    while (records.length > 0) {
+      const batch = fitOneRequest(
+        records.map((record) => ({collection, record})),
+      );
+      await push(batch);
+      const lastId = batch[batch.length - 1].record.id;
+      records = await read(collection, lastId, BATCH_RECORDS);
+    }
+  }
 }
 
 // The version goes under another name than it comes, so that a plain client
@@ -44,7 +79,7 @@ export async function withNextPages(first, pullAfter) {
   let last = first;
   while (last.more && pages.length < MOST_PAGES_PER_WRITE) {
     const page = await pullAfter(last.cursor).catch(() => null);
-    if (!page) {
+    if (!page || page.resend) {
       break;
     }
     pages.push(page);

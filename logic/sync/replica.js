@@ -4,6 +4,7 @@ import {
   isMember,
   isRecord,
   nextBatch,
+  pushEverything,
   readReply,
   toRequest,
   withNextPages,
@@ -15,8 +16,9 @@ const GUEST = 'guest';
 
 /**
  * The device's side of sync. `storage` is async-storage. `copies` holds one
- * owner's records: `readState()`, and `write(changes, state, {wipe})`, which is
- * all or nothing. `send` posts a request, and `onChange` hears of each change.
+ * owner's records: `readState()`, `readAfter(collection, id, limit)`, and
+ * `write(changes, state, {wipe})`, which is all or nothing. `send` posts a
+ * request, and `onChange` hears of each change.
  */
 export function createReplica({storage, copies, send, now, newId, onChange}) {
   let shelf = null;
@@ -131,7 +133,6 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
   }
 
   async function takeReply(batch, reply, refused) {
-    await alignCopies();
     const {settled, pulled} = await readReply(shelf, batch, reply, refused);
     await shelf.unite(pulled.filter(isMember));
     if (pulled.length > 0) {
@@ -143,28 +144,52 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
     return reply.more || [...shelf.queued].some((key) => !refused.has(key));
   }
 
+  /** A step of a sync. The copies were wiped if the user left and came back. */
+  const whileOpen = (started, task) =>
+    forOwner(async () => {
+      if (shelf !== started) {
+        throw new AppError('cancelled');
+      }
+      await alignCopies();
+      return task();
+    }, started);
+
+  /**
+   * Gives a restored server what its backup lacks. The old cursor stays until
+   * the end, so an interrupted resend is asked for again.
+   */
+  async function resend(started, firstCursor) {
+    let cursor = firstCursor;
+    await pushEverything(
+      started.sets,
+      (...page) => whileOpen(started, () => copies.readAfter(...page)),
+      async (batch) => {
+        ({cursor} = await send(toRequest(batch, cursor, started.owner)));
+      },
+    );
+    await whileOpen(started, () => writeCopies([], {...state, cursor: null}));
+  }
+
   async function sync() {
     const started = shelf;
     const refused = new Map();
     for (let more = true; more;) {
-      const [batch, cursor] = await forOwner(async () => {
-        await alignCopies();
-        return [await nextBatch(shelf, refused), state.cursor];
-      }, started);
+      const [batch, cursor] = await whileOpen(started, async () => [
+        await nextBatch(shelf, refused),
+        state.cursor,
+      ]);
       const first = await send(toRequest(batch, cursor, started.owner));
+      if (first.resend) {
+        await resend(started, first.cursor);
+        continue;
+      }
       for (const {collection, id, code} of first.refused) {
         refused.set(editKey(collection, id), code);
       }
       const reply = await withNextPages(first, (after) =>
         send(toRequest([], after, started.owner)),
       );
-      more = await forOwner(() => {
-        // The copies were wiped if the user left and came back meanwhile.
-        if (shelf !== started) {
-          throw new AppError('cancelled');
-        }
-        return takeReply(batch, reply, refused);
-      }, started);
+      more = await whileOpen(started, () => takeReply(batch, reply, refused));
     }
     return [...refused.values()];
   }

@@ -1,4 +1,5 @@
 import {COLLECTIONS} from '../../logic/sync/collections.js';
+import {spansOf, withSpan} from './spans.js';
 
 const ROWS_PER_STATEMENT = 500;
 // Deleted records stay as markers, so the rows have a limit of their own.
@@ -18,7 +19,7 @@ const lockAccount = (trx, userId) =>
     .insertInto('syncAccounts')
     .values({userId, position: 0, counts: '{}'})
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({userId}))
-    .returning(['position', 'counts'])
+    .returning(['position', 'counts', 'spans'])
     .executeTakeFirstOrThrow();
 
 const upsertRows = (trx, rows) =>
@@ -39,14 +40,15 @@ const upsertRows = (trx, rows) =>
  * One account's rows, `{record, history, position}`, for the length of a
  * transaction: `load` them, `put` the changes, and `save` all at once.
  */
-export async function openLedger(trx, userId, now) {
+export async function openLedger(trx, userId, {now, run}) {
   const account = await lockAccount(trx, userId);
   const counts = JSON.parse(account.counts);
   const rows = new Map();
   const changed = new Map();
   // Positions keep up with the clock, so that after a restored backup they
   // still pass every cursor that was given out before.
-  let position = Math.max(account.position, now * 1000);
+  const first = Math.max(account.position, now * 1000);
+  let position = first;
 
   const get = (collection, id) => rows.get(`${collection}/${id}`);
 
@@ -105,9 +107,14 @@ export async function openLedger(trx, userId, now) {
     for (const chunk of inChunks([...changed.values()])) {
       await upsertRows(trx, chunk);
     }
+    const spans = withSpan(spansOf(account), {run, first, last: position});
     await trx
       .updateTable('syncAccounts')
-      .set({position, counts: JSON.stringify(counts)})
+      .set({
+        position,
+        counts: JSON.stringify(counts),
+        spans: JSON.stringify(spans),
+      })
       .where('userId', '=', userId)
       .execute();
   }

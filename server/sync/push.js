@@ -85,12 +85,12 @@ async function applyPush(ledger, {collection, record, fingerprint}, cursor) {
 }
 
 /** Stores the pushes in one transaction, and gives each one's outcome. */
-export async function pushRecords(db, userId, pushes, {cursor, now}) {
+export async function pushRecords(db, userId, pushes, {cursor, now, run}) {
   if (pushes.length === 0) {
     return [];
   }
   return db.transaction().execute(async (trx) => {
-    const ledger = await openLedger(trx, userId, now);
+    const ledger = await openLedger(trx, userId, {now, run});
     for (const [collection, records] of Object.entries(toLists(pushes))) {
       await ledger.load(
         collection,

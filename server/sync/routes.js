@@ -1,3 +1,5 @@
+import {randomBytes} from 'node:crypto';
+
 import {syncReplySchema, syncRequestSchema} from '../../logic/api/sync.js';
 import {
   MAX_BATCH_BYTES,
@@ -9,9 +11,11 @@ import {ApiError} from '../errors.js';
 import {checkRecords} from './checkRecords.js';
 import {pullPage} from './pull.js';
 import {pushRecords} from './push.js';
+import {lastKnownCursor} from './spans.js';
 
 export default async function syncRoutes(app) {
   const {db} = app;
+  const run = randomBytes(6).toString('base64url');
 
   app.post(
     '/sync',
@@ -28,10 +32,15 @@ export default async function syncRoutes(app) {
         const message = 'These edits were made by another user.';
         throw new ApiError(409, 'wrong_account', message);
       }
-      const cursor = Number(body.cursor ?? 0);
+      const sent = Number(body.cursor ?? 0);
+      const cursor = await lastKnownCursor(db, user.id, sent);
       const now = app.now().getTime();
       const {pushes, refused} = checkRecords(body, now);
-      const outcomes = await pushRecords(db, user.id, pushes, {cursor, now});
+      const outcomes = await pushRecords(db, user.id, pushes, {
+        cursor,
+        now,
+        run,
+      });
       const all = (field) => outcomes.flatMap((each) => each[field] || []);
       if (all('erasedText').length > 0) {
         await emptyWriteAheadLog(db);
@@ -40,6 +49,7 @@ export default async function syncRoutes(app) {
       return {
         cursor: String(page.cursor),
         more: page.more,
+        ...(cursor !== sent && {resend: true}),
         // A device passes over records that it has edits of, so it may lack
         // the outcome of a push whose first reply it never got.
         ...toLists(lastOfEach([...all('repeated'), ...page.changes])),
