@@ -56,3 +56,8 @@ body {
 :lang(ko) {
   word-break: keep-all;
 }
+
+/* A tab that is not in view stays in the page; the keyboard must pass it by. */
+[aria-hidden='true'] :is(main, button, input) {
+  visibility: hidden;
+}
