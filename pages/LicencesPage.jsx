@@ -1,9 +1,12 @@
 import TranslationList from '../components/bibles/TranslationList';
 import useStrings from '../components/hooks/useStrings';
 import Page from '../components/layout/Page';
+import SurfaceCard from '../components/layout/SurfaceCard';
 import ListRow from '../components/rows/ListRow';
 import Caption from '../components/text/Caption';
+import SectionTitle from '../components/text/SectionTitle';
 import {findTranslation} from '../logic/bible/translations';
+import {CREDITS} from '../logic/credits';
 
 const pageId = 'licencesPage';
 
@@ -34,6 +37,14 @@ export default function LicencesPage() {
           />
         )}
       />
+      <SectionTitle>{t(`${pageId}.otherWorks`)}</SectionTitle>
+      <SurfaceCard>
+        {Object.values(CREDITS).map((credit) => (
+          <Caption key={credit} lang="en">
+            {credit}
+          </Caption>
+        ))}
+      </SurfaceCard>
       <Caption>{t(`${pageId}.ownWork`)}</Caption>
     </Page>
   );
