@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import TranslationList from '../components/bibles/TranslationList';
 import TranslationRow from '../components/bibles/TranslationRow';
 import ActionButton from '../components/buttons/ActionButton';
+import useIsCramped from '../components/hooks/useIsCramped';
 import useStrings from '../components/hooks/useStrings';
 import LanguageChoices from '../components/inputs/LanguageChoices';
 import Page from '../components/layout/Page';
@@ -33,6 +34,8 @@ export default function OnboardingPage(props) {
   const {t} = useStrings();
   const [index, setIndex] = useState(0);
   const step = STEPS[index];
+  // Two large buttons would leave no room above them.
+  const footerScrolls = useIsCramped() && step === 'account';
 
   const chooseTranslation = (id) => dispatch(defaultTranslationChosen(id));
   const chooseLanguage = (uiLanguage) => {
@@ -66,7 +69,7 @@ export default function OnboardingPage(props) {
         onBack={index > 0 && (() => setIndex(index - 1))}
         title={t(`${pageId}.${step}`)}
       />
-      <Page footer={footer} key={step} testID={pageId}>
+      <Page footer={!footerScrolls && footer} key={step} testID={pageId}>
         {step === 'language' && (
           <>
             <EmptyState
@@ -107,6 +110,7 @@ export default function OnboardingPage(props) {
             />
           </>
         )}
+        {footerScrolls && footer}
       </Page>
     </>
   );

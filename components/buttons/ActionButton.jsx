@@ -7,6 +7,13 @@ import Glyph from '../text/Glyph';
 const looksIn = (colors) => ({
   filled: {backgroundColor: colors.accent, ink: colors.onAccent},
   outlined: {borderColor: colors.border, borderWidth: 1, ink: colors.link},
+  chosen: {
+    backgroundColor: colors.chosen,
+    borderColor: colors.link,
+    borderWidth: 1,
+    boxShadow: `inset 0 0 0 1px ${colors.link}`,
+    ink: colors.ink,
+  },
   text: {ink: colors.link},
   danger: {borderColor: colors.danger, borderWidth: 1, ink: colors.danger},
 });
@@ -48,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING,
   },
   disabled: {opacity: 0.5},
-  label: {flexShrink: 1, textAlign: 'center'},
+  label: {flexShrink: 1, minWidth: 0, textAlign: 'center'},
 });

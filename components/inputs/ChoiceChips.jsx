@@ -19,7 +19,7 @@ export default function ChoiceChips(props) {
             icon={option.icon}
             key={option.value}
             label={option.label}
-            look={chosen ? 'filled' : 'outlined'}
+            look={chosen ? 'chosen' : 'outlined'}
             onPress={() => onChange(option.value)}
             role="radio"
             style={[styles.chip, !chosen && {backgroundColor: colors.card}]}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {TextInput} from 'react-native-paper';
 
+import IconAction from '../buttons/IconAction';
 import useStrings from '../hooks/useStrings';
 import FormikField from './FormikField';
 
@@ -16,9 +16,9 @@ export default function PasswordField(props) {
       autoCorrect={false}
       hint={isNew ? t('signInPage.passwordHint') : undefined}
       right={
-        <TextInput.Icon
-          accessibilityLabel={t(`signInPage.${shown ? 'hide' : 'show'}`)}
+        <IconAction
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          label={t(`signInPage.${shown ? 'hide' : 'show'}`)}
           onPress={() => setShown(!shown)}
         />
       }

@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {SPACING, column} from '../../styles/metrics';
+import {keyboardScrolling} from './keyboardScrolling';
 
 /** A screen's body. Set `scrolls={false}` when it holds a list of its own. */
 export default function Page(props) {
@@ -20,6 +21,7 @@ export default function Page(props) {
       testID={testID}>
       {scrolls ? (
         <ScrollView
+          {...keyboardScrolling}
           contentContainerStyle={pageContent}
           keyboardShouldPersistTaps="handled"
           ref={scrollRef}>

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Text, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SPACING, column} from '../../styles/metrics';
 import IconAction from '../buttons/IconAction';
 import useStrings from '../hooks/useStrings';
+import Headline from './Headline';
 
 /** The sage bar. It grows with its text, unlike the navigator's own. */
 export default function PageHeader(props) {
@@ -25,9 +26,9 @@ export default function PageHeader(props) {
           />
         )}
         {title !== undefined && (
-          <Text role="heading" style={styles.title} variant="titleLarge">
+          <Headline level={1} style={styles.title}>
             {title}
-          </Text>
+          </Headline>
         )}
         {children}
       </View>
@@ -43,5 +44,5 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: SPACING / 2,
   },
-  title: {flex: 1, fontWeight: '600', padding: SPACING},
+  title: {flex: 1, fontWeight: '600', minWidth: 0, padding: SPACING},
 });

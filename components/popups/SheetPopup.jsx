@@ -1,11 +1,13 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
-import {Text, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADIUS, SPACING, column} from '../../styles/metrics';
 import IconAction from '../buttons/IconAction';
 import useStrings from '../hooks/useStrings';
+import Headline from '../layout/Headline';
+import {keyboardScrolling} from '../layout/keyboardScrolling';
 
 const ANIMATION_MS = 180;
 
@@ -57,13 +59,9 @@ export default function SheetPopup(props) {
         style={[styles.sheet, surface]}
         testID={testID}>
         <View style={styles.head}>
-          <Text
-            aria-level={2}
-            role="heading"
-            style={styles.title}
-            variant="titleMedium">
+          <Headline style={styles.title} variant="titleMedium">
             {title}
-          </Text>
+          </Headline>
           <IconAction
             icon="close"
             label={t('common.close')}
@@ -71,6 +69,7 @@ export default function SheetPopup(props) {
           />
         </View>
         <ScrollView
+          {...keyboardScrolling}
           contentContainerStyle={styles.body}
           keyboardShouldPersistTaps="handled">
           {children}
@@ -94,5 +93,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS * 1.5,
     borderTopRightRadius: RADIUS * 1.5,
   },
-  title: {flex: 1, fontWeight: '700'},
+  title: {flex: 1, fontWeight: '700', minWidth: 0},
 });

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {SPACING} from '../../styles/metrics';
+import Headline from '../layout/Headline';
 import Glyph from '../text/Glyph';
 
 export default function EmptyState(props) {
@@ -9,11 +10,7 @@ export default function EmptyState(props) {
   return (
     <View style={styles.state}>
       <Glyph name={icon} size={48} />
-      {title && (
-        <Text style={styles.centred} variant="titleLarge">
-          {title}
-        </Text>
-      )}
+      {title && <Headline style={styles.centred}>{title}</Headline>}
       <Text style={styles.centred} variant="bodyLarge">
         {message}
       </Text>

@@ -25,6 +25,6 @@ export default function NoticeBanner(props) {
 
 const styles = StyleSheet.create({
   banner: {borderRadius: RADIUS, gap: SPACING, padding: SPACING * 1.2},
-  message: {flex: 1},
+  message: {flex: 1, minWidth: 0},
   row: {flexDirection: 'row', gap: SPACING},
 });

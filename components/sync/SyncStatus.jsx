@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingLeft: SPACING / 2,
   },
-  message: {flex: 1},
+  message: {flex: 1, minWidth: 0},
 });

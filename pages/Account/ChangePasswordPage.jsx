@@ -20,7 +20,9 @@ export default function ChangePasswordPage(props) {
   async function submit(form) {
     await postNewPassword(form);
     dispatch(toastShown(`${pageId}.changed`));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -1,15 +1,18 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import ActionButton from '../../components/buttons/ActionButton';
 import useLoad from '../../components/hooks/useLoad';
 import useStrings from '../../components/hooks/useStrings';
+import Headline from '../../components/layout/Headline';
 import Page from '../../components/layout/Page';
 import SurfaceCard from '../../components/layout/SurfaceCard';
 import ListRow from '../../components/rows/ListRow';
 import ErrorNotice from '../../components/states/ErrorNotice';
 import LoadingState from '../../components/states/LoadingState';
 import NoticeBanner from '../../components/states/NoticeBanner';
+import Caption from '../../components/text/Caption';
 import Billing from '../../data/api/Billing';
 import {toastShown} from '../../data/store/appStatus';
 import {
@@ -19,6 +22,7 @@ import {
   selectIsSignedIn,
 } from '../../data/store/session';
 import {localMoment} from '../../logic/localization/formats';
+import {SPACING} from '../../styles/metrics';
 
 const pageId = 'paywallPage';
 
@@ -72,6 +76,7 @@ export default function PaywallPage(props) {
           })}
         />
       )}
+      <Headline style={styles.aside}>{t(`${pageId}.heading`)}</Headline>
       <SurfaceCard flush>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
           <ListRow
@@ -81,6 +86,7 @@ export default function PaywallPage(props) {
           />
         ))}
       </SurfaceCard>
+      <Caption style={styles.aside}>{t(`${pageId}.free`)}</Caption>
       {loading && <LoadingState />}
       {error && <ErrorNotice error={error} onRetry={reload} />}
       {offer && (
@@ -110,3 +116,7 @@ export default function PaywallPage(props) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: {padding: SPACING / 2},
+});

@@ -34,21 +34,26 @@ export default function SignInPage(props) {
   const user = useSelector(selectUser);
   const isExpired = useSelector(selectIsExpired);
   const [mode, setMode] = useState('signIn');
-  const [resetEmail, setResetEmail] = useState(null);
+  // The address goes along to the reset form and back.
+  const [email, setEmail] = useState(user?.email ?? '');
+  const [isResetting, setIsResetting] = useState(false);
 
   async function enter(session) {
     await dispatch(openSession(session));
-    navigation.goBack();
+    // On a slow line, the reader may have gone on to another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
-  if (resetEmail !== null) {
+  if (isResetting) {
     return (
       <Page testID={pageId}>
-        <ResetForm email={resetEmail} onSession={enter} />
+        <ResetForm email={email} onSession={enter} />
         <ActionButton
           label={t('resetForm.back')}
           look="text"
-          onPress={() => setResetEmail(null)}
+          onPress={() => setIsResetting(false)}
         />
       </Page>
     );
@@ -69,7 +74,7 @@ export default function SignInPage(props) {
       <SurfaceCard>
         <SchemaForm
           fieldOf={{email_taken: 'email', password_too_common: 'password'}}
-          initialValues={{email: user?.email ?? '', password: ''}}
+          initialValues={{email, password: ''}}
           onSubmit={async (form) => enter(await MODES[mode].post(form))}
           schema={MODES[mode].schema}
           submitLabel={t(`${pageId}.${mode}`)}>
@@ -86,7 +91,10 @@ export default function SignInPage(props) {
                 <ActionButton
                   label={t(`${pageId}.forgot`)}
                   look="text"
-                  onPress={() => setResetEmail(form.values.email)}
+                  onPress={() => {
+                    setEmail(form.values.email);
+                    setIsResetting(true);
+                  }}
                 />
               )}
             </>

@@ -11,7 +11,6 @@ import ConfirmPopup from '../../components/popups/ConfirmPopup';
 import SwitchRow from '../../components/rows/SwitchRow';
 import {ENTRY_KINDS, MAX_LENGTHS} from '../../logic/journal/entry';
 import {formatNumber} from '../../logic/localization/formats';
-import {SPACING} from '../../styles/metrics';
 import useEntryForm from './useEntryForm';
 
 const pageId = 'entryPage';
@@ -116,5 +115,5 @@ export default function EntryEditor(props) {
 }
 
 const styles = StyleSheet.create({
-  body: {minHeight: 260, paddingBottom: SPACING, paddingTop: SPACING},
+  body: {minHeight: 260},
 });

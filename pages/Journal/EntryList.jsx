@@ -33,6 +33,11 @@ export default function EntryList() {
   const journal = useJournal(kind, query);
   const {drafts = [], entries, error} = journal;
 
+  const {isFiltered} = journal;
+  // An empty journal has nothing to search.
+  const hasFilters =
+    Boolean(kind || query || isFiltered) || entries?.length !== 0;
+
   const dayOf = (entry) =>
     entry && localMoment(entry.createdAt, locale).format('LL');
 
@@ -49,8 +54,8 @@ export default function EntryList() {
     if (error) {
       return <ErrorNotice error={error} onRetry={journal.reload} />;
     }
-    const message = t(`${pageId}.${kind || query ? 'noMatch' : 'empty'}`);
-    return entries ? (
+    const message = t(`${pageId}.${isFiltered ? 'noMatch' : 'empty'}`);
+    return entries && !journal.awaitsFirstSync ? (
       <EmptyState icon="notebook-heart-outline" message={message} />
     ) : (
       <LoadingState />
@@ -65,25 +70,28 @@ export default function EntryList() {
           message={t('signInPage.expired')}
         />
       )}
-      <LabelledField
-        autoCapitalize="none"
-        autoCorrect={false}
-        dense
-        enterKeyHint="search"
-        label={t(`${pageId}.search`)}
-        onChangeText={setQuery}
-        role="searchbox"
-        value={query}
-      />
-      <ChoiceChips
-        label={t('common.filter')}
-        onChange={setKind}
-        options={[null, ...ENTRY_KINDS].map((value) => ({
-          value,
-          label: t(`${pageId}.kinds.${value ?? 'all'}`),
-        }))}
-        value={kind}
-      />
+      {hasFilters && (
+        <>
+          <LabelledField
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            label={t(`${pageId}.search`)}
+            onChangeText={setQuery}
+            role="searchbox"
+            value={query}
+          />
+          <ChoiceChips
+            label={t('common.filter')}
+            onChange={setKind}
+            options={[null, ...ENTRY_KINDS].map((value) => ({
+              value,
+              label: t(`${pageId}.kinds.${value ?? 'all'}`),
+            }))}
+            value={kind}
+          />
+        </>
+      )}
       <SyncStatus />
       {journal.hasRecovered && (
         <NoticeBanner icon="history" message={t(`${pageId}.recovered`)}>

@@ -5,7 +5,11 @@ import {useSelector} from 'react-redux';
 import useLoad from '../../components/hooks/useLoad';
 import {readDrafts} from '../../data/database/drafts';
 import {readEntries, readRecovered} from '../../data/database/journal';
-import {selectRevision} from '../../data/store/sync/records';
+import {selectIsSignedIn} from '../../data/store/session';
+import {
+  selectHasTriedSync,
+  selectRevision,
+} from '../../data/store/sync/records';
 
 const PAGE_SIZE = 40;
 
@@ -18,6 +22,10 @@ export default function useJournal(kind, query) {
       selectRevision(state, 'journal') + selectRevision(state, 'recovered'),
   );
 
+  const awaitsFirstSync = useSelector(
+    (state) => selectIsSignedIn(state) && !selectHasTriedSync(state),
+  );
+
   const {error, latest, reload} = useLoad(
     useCallback(async () => {
       const [entries, drafts, recovered] = await Promise.all([
@@ -26,12 +34,14 @@ export default function useJournal(kind, query) {
         readRecovered(1),
       ]);
       const hasRecovered = recovered.length > 0;
-      return {entries, drafts, hasRecovered, revision, isFocused};
+      const isFiltered = Boolean(kind || query);
+      return {entries, drafts, hasRecovered, isFiltered, revision, isFocused};
     }, [isFocused, kind, limit, query, revision]),
   );
 
   return {
     ...latest,
+    awaitsFirstSync,
     error,
     reload,
     // Doubling keeps the cost of a long scroll in step with its length.

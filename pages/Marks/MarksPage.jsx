@@ -74,6 +74,7 @@ export default function MarksPage() {
         }
         contentContainerStyle={pageContent}
         data={error ? [] : groups}
+        initialNumToRender={5}
         onEndReached={() =>
           latest?.marks.length === limit && setLimit(limit + PAGE_SIZE)
         }

@@ -61,6 +61,7 @@ export default function ReadingRows() {
         icon="theme-light-dark"
       />
       <ListRow
+        detail={t('marksPage.contents')}
         icon="marker"
         onPress={() => navigation.navigate('Marks')}
         title={t('marksPage.title')}

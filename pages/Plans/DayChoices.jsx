@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple, useTheme} from 'react-native-paper';
 
 import useStrings from '../../components/hooks/useStrings';
-import WrapRow from '../../components/layout/WrapRow';
 import Glyph from '../../components/text/Glyph';
 import {PLAN_DAYS} from '../../logic/pray/plans';
 import {RADIUS, TOUCH_TARGET} from '../../styles/metrics';
@@ -25,10 +24,7 @@ export default function DayChoices(props) {
         key={day}
         onPress={() => onChoose(day)}
         role="radio"
-        style={[
-          styles.day,
-          {backgroundColor: isShown ? colors.accent : colors.card},
-        ]}>
+        style={[styles.day, isShown && {backgroundColor: colors.accent}]}>
         {isDone ? (
           <Glyph color={ink} name="check" />
         ) : (
@@ -41,12 +37,12 @@ export default function DayChoices(props) {
   }
 
   return (
-    <WrapRow
+    <View
       aria-label={t('planPage.days')}
       role="radiogroup"
-      style={styles.row}>
+      style={[styles.row, {backgroundColor: colors.card}]}>
       {PLAN_DAYS.map(choiceOf)}
-    </WrapRow>
+    </View>
   );
 }
 
@@ -54,11 +50,9 @@ const styles = StyleSheet.create({
   day: {
     alignItems: 'center',
     borderRadius: RADIUS,
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
-    maxWidth: '14%',
     minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
   },
-  row: {gap: 4},
+  row: {borderRadius: RADIUS, flexDirection: 'row'},
 });

@@ -6,6 +6,7 @@ import ActionButton from '../../components/buttons/ActionButton';
 import useAttempt from '../../components/hooks/useAttempt';
 import useStrings from '../../components/hooks/useStrings';
 import useToday from '../../components/hooks/useToday';
+import Headline from '../../components/layout/Headline';
 import Page from '../../components/layout/Page';
 import NoticeBanner from '../../components/states/NoticeBanner';
 import Caption from '../../components/text/Caption';
@@ -64,9 +65,7 @@ export default function PlanPage(props) {
     <Page scrollRef={scrollRef} testID={pageId}>
       <Text variant="titleSmall">{plan.title}</Text>
       <DayChoices completed={completed} onChoose={setChosenDay} shown={day} />
-      <Text aria-level={2} role="heading" variant="titleLarge">
-        {`${t(`${pageId}.day`, {day})} · ${title}`}
-      </Text>
+      <Headline>{`${t(`${pageId}.day`, {day})} · ${title}`}</Headline>
       <PassageLink reference={passage} />
       <ProseCard {...part('reading')} text={reading}>
         <Caption>{plan.adaptedFrom}</Caption>

@@ -52,7 +52,9 @@ export default function CreatePrayerPage(props) {
       erasure === 'confirmed' &&
       (await attempt(deleteCreatedPrayers, `${pageId}.erased`))
     ) {
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
       dispatch(creatingCleared());
     }
   }

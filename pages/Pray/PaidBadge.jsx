@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import useIsCramped from '../../components/hooks/useIsCramped';
 import useStrings from '../../components/hooks/useStrings';
 import Glyph from '../../components/text/Glyph';
 import {RADIUS, SPACING} from '../../styles/metrics';
@@ -8,6 +9,13 @@ import {RADIUS, SPACING} from '../../styles/metrics';
 export default function PaidBadge() {
   const {colors} = useTheme();
   const {t} = useStrings();
+  if (useIsCramped()) {
+    return (
+      <View accessible aria-label={t('prayPage.paid')} role="img">
+        <Glyph name="lock-outline" />
+      </View>
+    );
+  }
   return (
     <View
       style={[styles.badge, {backgroundColor: colors.tint}]}

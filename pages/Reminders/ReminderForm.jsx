@@ -63,7 +63,7 @@ export default function ReminderForm(props) {
               aria-label={name}
               key={weekday}
               label={shortName}
-              look={isChosen ? 'filled' : 'outlined'}
+              look={isChosen ? 'chosen' : 'outlined'}
               onPress={() =>
                 setWeekdays(isChosen ? others : [...others, weekday])
               }

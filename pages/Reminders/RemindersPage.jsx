@@ -37,6 +37,8 @@ export default function RemindersPage() {
   // `opening` counts up, so that each opening starts a new form.
   const [editor, setEditor] = useState({reminder: NEW_REMINDER, opening: 0});
 
+  const browserNote = t(`${pageId}.browser`);
+
   const edit = (reminder) =>
     setEditor({reminder, opening: editor.opening + 1, isOpen: true});
   const close = () => setEditor({...editor, isOpen: false});
@@ -64,9 +66,12 @@ export default function RemindersPage() {
           )}
         </NoticeBanner>
       )}
-      {!remindersAreSupported && (
-        <NoticeBanner message={t(`${pageId}.browser`)} />
-      )}
+      {!remindersAreSupported &&
+        (isDenied ? (
+          <Caption>{browserNote}</Caption>
+        ) : (
+          <NoticeBanner message={browserNote} />
+        ))}
       {reminders.length > 0 ? (
         <SurfaceCard flush>
           {reminders.map((reminder) => (

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
 import ActionButton from '../../components/buttons/ActionButton';
 import useAttempt from '../../components/hooks/useAttempt';
 import useStrings from '../../components/hooks/useStrings';
 import useToday from '../../components/hooks/useToday';
+import Headline from '../../components/layout/Headline';
 import Page from '../../components/layout/Page';
 import SurfaceCard from '../../components/layout/SurfaceCard';
 import ListRow from '../../components/rows/ListRow';
@@ -29,9 +29,7 @@ function PrayerCard(props) {
   const {t} = useStrings();
   return (
     <SurfaceCard>
-      <Text aria-level={2} role="heading" variant="titleLarge">
-        {t('todayPage.prayer')}
-      </Text>
+      <Headline>{t('todayPage.prayer')}</Headline>
       <PrayerText testID={`${pageId}.prayer`} {...props} />
     </SurfaceCard>
   );

@@ -1,6 +1,7 @@
 import {Text, useTheme} from 'react-native-paper';
 
 import useReferenceLabel from '../../components/hooks/useReferenceLabel';
+import Headline from '../../components/layout/Headline';
 import SurfaceCard from '../../components/layout/SurfaceCard';
 import SerifText from '../../components/text/SerifText';
 import {findTranslation} from '../../logic/bible/translations';
@@ -14,9 +15,9 @@ export default function PassageCard(props) {
   const {locale} = findTranslation(day.translationId);
   return (
     <SurfaceCard testID="devotionalPage.passage">
-      <Text aria-level={2} role="heading" variant="titleLarge">
+      <Headline>
         {labelOf(fromWire(day.passageRef), day.translationId)}
-      </Text>
+      </Headline>
       {day.passage.map(({verse, endVerse, text}, index) => (
         <SerifText key={index} locale={locale} selectable>
           <Text style={{color: colors.link}} variant="labelMedium">

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import ActionButton from '../../components/buttons/ActionButton';
 import useOpenPassage from '../../components/hooks/useOpenPassage';
 import useReferenceLabel from '../../components/hooks/useReferenceLabel';
 import useStrings from '../../components/hooks/useStrings';
+import Headline from '../../components/layout/Headline';
 import SurfaceCard from '../../components/layout/SurfaceCard';
 import Caption from '../../components/text/Caption';
 import SerifText from '../../components/text/SerifText';
@@ -26,9 +26,7 @@ export default function ReadingCard(props) {
   const range = fromWire(verseRef);
   return (
     <SurfaceCard testID={`${pageId}.reading`}>
-      <Text aria-level={2} role="heading" variant="titleLarge">
-        {t(`${pageId}.${period}`)}
-      </Text>
+      <Headline>{t(`${pageId}.${period}`)}</Headline>
       {epigraph && (
         <SerifText locale="en" size={18} style={styles.epigraph}>
           {epigraph}

@@ -13,7 +13,7 @@ import {sessionOpened, userLeft} from '../session';
 export const edited = createAction('sync/edited');
 
 // `phase` is idle, syncing, synced or failed; `problem` is an error's code.
-const AT_REST = {phase: 'idle', problem: null};
+const AT_REST = {phase: 'idle', problem: null, hasTried: false};
 
 function markChanged(state, collections) {
   for (const collection of collections) {
@@ -47,7 +47,11 @@ export const slice = createSlice({
     },
     /** The payload is the code of what went wrong, if anything did. */
     syncEnded(state, {payload: problem = null}) {
-      Object.assign(state, {phase: problem ? 'failed' : 'synced', problem});
+      Object.assign(state, {
+        phase: problem ? 'failed' : 'synced',
+        problem,
+        hasTried: true,
+      });
     },
   },
   extraReducers: (builder) =>
@@ -56,6 +60,7 @@ export const slice = createSlice({
     selectRevision: (state, collection) => state.revisions[collection],
     selectUnsyncedCount: (state) => state.unsyncedCount,
     selectSyncPhase: (state) => state.phase,
+    selectHasTriedSync: (state) => state.hasTried,
     selectSyncProblem: (state) => state.problem,
     /** The local days, as YYYY-MM-DD in order, on which the reader was active. */
     selectActiveDays: createSelector(
@@ -78,6 +83,7 @@ export const {
   selectRevision,
   selectUnsyncedCount,
   selectSyncPhase,
+  selectHasTriedSync,
   selectSyncProblem,
   selectActiveDays,
   selectStreakHidden,
