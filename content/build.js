@@ -63,9 +63,10 @@ function withDependencies(steps, only) {
 /**
  * Builds what is missing or stale: everything, or the topics and step ids in
  * `only` with what they depend on. `onProgress` gets `{step, status, reason?,
- * done, total}`, the status being `building`, then `built`, `current` or
- * `missing`. Resolves `{missing: [{step, reason, usable}]}`; `usable` marks a
- * step that was built from a fallback or without an optional source.
+ * done, total}`, the status being `building`, then `built`, `current`,
+ * `missing` (what it needs can't be had) or `failed` (as on a full disk).
+ * Resolves `{missing: [{step, reason, usable}]}`; `usable` marks a step that
+ * was built from a fallback or without an optional source.
  */
 export async function buildContent({only, ...settings}) {
   const steps = await discoverSteps();

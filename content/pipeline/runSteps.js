@@ -16,8 +16,10 @@ import {
 const MAX_WORKERS = 6;
 const FULL_DISK_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
-const reasonFor = (error) =>
-  FULL_DISK_CODES.includes(error.code) ? 'the disk is full' : error.message;
+const isFullDisk = (error) => FULL_DISK_CODES.includes(error.code);
+
+/** A source or step that can't be had, which a build is meant to outlive. */
+class UnavailableError extends Error {}
 
 function memoize(compute) {
   const results = new Map();
@@ -54,7 +56,7 @@ async function gatherSources(step, locate) {
     Promise.all(ids.map(async (id) => [id, await locate(id)]));
   const gaps = [];
   const required = await locateAll(sources).catch((error) => {
-    if (!fallbackSources) {
+    if (!fallbackSources || isFullDisk(error)) {
       throw error;
     }
     gaps.push(`built from a fallback, because ${error.message}`);
@@ -63,6 +65,9 @@ async function gatherSources(step, locate) {
   const optional = await Promise.all(
     optionalSources.map((id) =>
       locateAll([id]).catch((error) => {
+        if (isFullDisk(error)) {
+          throw error;
+        }
         gaps.push(`built in part, because ${error.message}`);
         return [];
       }),
@@ -86,7 +91,9 @@ export async function runSteps(
   const locate = memoize(async (id) => {
     const pin = pinFor(id);
     const locations = await locateFiles(pin).catch((error) => {
-      throw new Error(`source ${id} can't be had: ${reasonFor(error)}`);
+      throw isFullDisk(error)
+        ? error
+        : new UnavailableError(`source ${id} can't be had: ${error.message}`);
     });
     return {pin, locations};
   });
@@ -102,7 +109,7 @@ export async function runSteps(
       if (stamp) {
         built[id] = stamp.outputHash;
       } else if (needs.includes(id)) {
-        throw new Error(`it needs ${id}, which is missing`);
+        throw new UnavailableError(`it needs ${id}, which is missing`);
       }
     }
     return built;
@@ -153,15 +160,23 @@ export async function runSteps(
     const step = stepsById.get(id);
     const {status, gaps, stamp} = await bringUpToDate(step).catch(
       async (error) => ({
-        status: 'missing',
-        gaps: [reasonFor(error)],
+        status: error instanceof UnavailableError ? 'missing' : 'failed',
+        gaps: [
+          isFullDisk(error)
+            ? `the disk that holds ${contentDir} is full`
+            : error.message,
+        ],
         // Files from an earlier build still serve the steps that depend on them.
         stamp: await readIntactStamp(contentDir, id),
       }),
     );
     const reason = gaps.join('; ') || undefined;
     if (reason) {
-      missing.push({step: id, reason, usable: status !== 'missing'});
+      missing.push({
+        step: id,
+        reason,
+        usable: ['built', 'current'].includes(status),
+      });
     }
     done += 1;
     report(step, status, reason);

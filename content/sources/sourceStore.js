@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {existsSync} from 'node:fs';
 import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
@@ -91,9 +92,13 @@ export function createSourceStore({
     };
   }
 
+  const placesOf = (pin, file) =>
+    [cacheDir, mirrorDir]
+      .filter(Boolean)
+      .map((root) => storedPath(root, pin, file));
+
   async function findStored(pin, file) {
-    for (const root of [cacheDir, mirrorDir].filter(Boolean)) {
-      const location = storedPath(root, pin, file);
+    for (const location of placesOf(pin, file)) {
       if (await holds(location, pin.files[file])) {
         return location;
       }
@@ -103,11 +108,22 @@ export function createSourceStore({
 
   async function store(pin, file, bytes) {
     if (!bytes || sha256(bytes) !== pin.files[file]) {
-      throw new Error(`${file} does not have its pinned SHA-256`);
+      throw new Error(
+        `the download of ${file} does not have its pinned SHA-256`,
+      );
     }
     const location = storedPath(cacheDir, pin, file);
     await writeWhole(location, await gzip(bytes));
     return location;
+  }
+
+  /** A stored copy that was passed over is the likelier thing to mend. */
+  function explain(error, pin, file) {
+    const wrongCopy = placesOf(pin, file).find(existsSync);
+    const message = `${wrongCopy} does not have its pinned SHA-256, and ${error.message}`;
+    return wrongCopy
+      ? Object.assign(new Error(message), {code: error.code})
+      : error;
   }
 
   return async function locate(pin) {
@@ -128,7 +144,7 @@ export function createSourceStore({
             locations[file] = await store(pin, file, await download(file));
           }
         } catch (error) {
-          failure ??= error;
+          failure ??= explain(error, pin, file);
         }
       },
     );

@@ -25,6 +25,8 @@ export default function startupCommands(program, {readSettings}) {
     .description('build the content that is missing or out of date')
     .argument('[only...]', 'topics or steps, such as bibles or bibles/kjv')
     .action(async (only) => {
-      await startContentBuild(await readSettings(), only).finished;
+      const build = startContentBuild(await readSettings(), only);
+      const {failed} = await build.finished;
+      process.exitCode = failed.length > 0 ? 1 : 0;
     });
 }

@@ -1,4 +1,5 @@
 import {fork} from 'node:child_process';
+import {existsSync, mkdirSync} from 'node:fs';
 
 import {TRANSLATION_IDS} from '../../logic/bible/translations.js';
 import {OperatorError} from '../errors.js';
@@ -10,6 +11,9 @@ function progressLine({step, status, reason, done, total}) {
   if (status === 'missing') {
     return `${count} Missing ${step}: ${reason}`;
   }
+  if (status === 'failed') {
+    return `${count} Failed to build ${step}: ${reason}`;
+  }
   if (reason) {
     return `${count} ${step} is ${reason}`;
   }
@@ -19,28 +23,56 @@ function progressLine({step, status, reason, done, total}) {
   }[status];
 }
 
+function checkFolders({CONTENT_DIR, SOURCES_MIRROR}) {
+  try {
+    mkdirSync(CONTENT_DIR, {recursive: true});
+  } catch ({message}) {
+    throw new OperatorError(
+      `Setting CONTENT_DIR: must be a folder, or a place where one can be made (${message}).`,
+    );
+  }
+  if (SOURCES_MIRROR && !existsSync(SOURCES_MIRROR)) {
+    console.log(
+      `Setting SOURCES_MIRROR: there is no ${SOURCES_MIRROR}, so sources come from the network.`,
+    );
+  }
+}
+
+function printSummary({missing, failed}) {
+  if (missing.length > 0) {
+    console.log(
+      `Missing: ${missing.join(', ')}. Only their features are lost, and the next start tries again.`,
+    );
+  }
+  if (failed.length > 0) {
+    console.error(
+      `Failed to build: ${failed.join(', ')}. What was built before is kept. Mend the cause given above, and start again.`,
+    );
+  }
+}
+
 /**
  * Builds content in a process of its own, whose memory is all given back, and
- * prints progress. `finished` resolves the ids of the steps that are missing;
+ * prints progress. `finished` resolves the step ids `{missing, failed}`;
  * `biblesSettled` resolves once each Bible is built or known to be missing.
  */
-export function startContentBuild({CONTENT_DIR, SOURCES_MIRROR}, only = []) {
+export function startContentBuild(settings, only = []) {
+  checkFolders(settings);
+  const {CONTENT_DIR, SOURCES_MIRROR} = settings;
   const job = {
     contentDir: CONTENT_DIR,
     mirrorDir: SOURCES_MIRROR,
     only: only.length > 0 ? only : undefined,
   };
   const child = fork(BUILD_PROCESS, [JSON.stringify(job)], {execArgv: []});
-  const missing = [];
+  const unbuilt = {missing: [], failed: []};
 
   child.on('message', (progress) => {
     const line = progressLine(progress);
     if (line) {
       console.log(line);
     }
-    if (progress.status === 'missing') {
-      missing.push(progress.step);
-    }
+    unbuilt[progress.status]?.push(progress.step);
   });
 
   const finished = new Promise((resolve, reject) => {
@@ -52,12 +84,8 @@ export function startContentBuild({CONTENT_DIR, SOURCES_MIRROR}, only = []) {
         reject(new OperatorError(message));
         return;
       }
-      if (missing.length > 0) {
-        console.log(
-          `Missing: ${missing.join(', ')}. All else works, and the next start tries again.`,
-        );
-      }
-      resolve(missing);
+      printSummary(unbuilt);
+      resolve(unbuilt);
     });
   });
 

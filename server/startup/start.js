@@ -60,10 +60,13 @@ export async function start(settings) {
 
   const build = startContentBuild(settings);
   // The server carries on with whatever was built before a failure.
-  const outcome = build.finished.catch((error) => {
-    console.error(error.message);
-    return ['content'];
-  });
+  const outcome = build.finished.then(
+    ({missing, failed}) => [...missing, ...failed],
+    (error) => {
+      console.error(error.message);
+      return ['content'];
+    },
+  );
   app.content.building = true;
   outcome.then((missing) =>
     Object.assign(app.content, {missing, building: false}),
