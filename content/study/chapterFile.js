@@ -2,6 +2,8 @@ import path from 'node:path';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import Database from 'better-sqlite3';
 
+const QUICKLY = {level: 2};
+
 /** Where a part of the study Bible lies in the content folder. */
 export const studyFile = (part) => path.join('study', `${part}.db`);
 
@@ -13,7 +15,7 @@ export function writeChapterFile(outDir, part, chapters) {
   const insert = database.prepare('INSERT INTO chapters VALUES (?, ?, ?)');
   database.transaction(() => {
     for (const {book, chapter, ...body} of chapters) {
-      insert.run(book, chapter, gzipSync(JSON.stringify(body)));
+      insert.run(book, chapter, gzipSync(JSON.stringify(body), QUICKLY));
     }
   })();
   database.close();

@@ -1,7 +1,8 @@
 import {TRANSLATIONS} from '../../logic/bible/translations.js';
-import {PUBLISHED_FOLDERS} from './quiz/languages.js';
+import {PIVOT_ID, PUBLISHED_FOLDERS} from './quiz/languages.js';
 
 const builder = (path) => new URL(path, import.meta.url);
+const languages = new Set(TRANSLATIONS.map(({language}) => language));
 
 export default [
   {
@@ -15,11 +16,14 @@ export default [
     builder: builder('./words/buildWords.js'),
     sources: ['step-interlinear', 'step-words', 'step-morph-codes'],
   },
-  ...TRANSLATIONS.map(({id, language}) => ({
-    id: `study/quiz-${id}`,
+  ...[...languages].map((language) => ({
+    id: `study/quiz-${language}`,
     builder: builder('./quiz/buildQuizzes.js'),
-    options: {id},
-    needs: [...new Set([`bibles/${id}`, 'bibles/web'])],
+    options: {language},
+    needs: [`bibles/${PIVOT_ID}`],
+    optionalNeeds: TRANSLATIONS.filter(
+      (translation) => translation.language === language,
+    ).map(({id}) => `bibles/${id}`),
     optionalSources: PUBLISHED_FOLDERS[language]
       ? ['translation-questions']
       : [],

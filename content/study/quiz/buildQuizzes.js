@@ -1,26 +1,28 @@
-import {findTranslation} from '../../../logic/bible/translations.js';
+import {TRANSLATIONS} from '../../../logic/bible/translations.js';
 import {chapterRange, splitVerseId} from '../../../logic/bible/verseIds.js';
 import {formatReference} from '../../../logic/references/format.js';
 import {toWire} from '../../../logic/references/wire.js';
 import {writeChapterFile} from '../chapterFile.js';
+import {studyEnglish} from './english.js';
 import {publishedGaps, verseGaps} from './gaps.js';
-import {PROMPTS} from './languages.js';
+import {PIVOT_ID, PROMPTS} from './languages.js';
 import {buildLexicon} from './lexicon.js';
-import {lineDrafts} from './lines.js';
+import {inPhrases, lineDrafts} from './lines.js';
 import {createDealer, randomFrom} from './options.js';
-import {readPublished} from './published.js';
+import {converterFor, readPublished} from './published.js';
 import {SCRIPTS} from './scripts.js';
 import {chapterIdOf, readQuizVerses} from './verses.js';
 
 const FEWEST_QUESTIONS = 3;
+const ENOUGH_QUESTIONS = 4;
 const MOST_QUESTIONS = 5;
 
 /** Adds the best drafts, spread through the chapter, up to `count` in all. */
-function choose(chosen, drafts, count, {shareVerses = false} = {}) {
+function choose(chosen, drafts, count) {
   const isNew = (draft) =>
     chosen.every(
       ({verse, answer, question}) =>
-        (shareVerses || verse !== draft.verse) &&
+        verse !== draft.verse &&
         answer !== draft.answer &&
         !(question && question === draft.question),
     );
@@ -36,36 +38,38 @@ function choose(chosen, drafts, count, {shareVerses = false} = {}) {
   }
 }
 
+function take(chosen, drafts, count) {
+  while (chosen.length < count) {
+    const {done, value} = drafts.next();
+    if (done) {
+      return;
+    }
+    if (chosen.every(({answer}) => answer !== value.answer)) {
+      chosen.push(value);
+    }
+  }
+}
+
 /** Published questions first, then verses with a gap, then lines. */
 function draftQuiz(verses, published, context) {
   const chosen = [];
   choose(chosen, publishedGaps(published, verses, context), MOST_QUESTIONS);
-  if (chosen.length === MOST_QUESTIONS) {
+  if (chosen.length >= ENOUGH_QUESTIONS) {
     return chosen;
   }
   const gaps = verseGaps(verses, context);
-  choose(chosen, gaps, MOST_QUESTIONS - 1);
-  const isFree = (verse) => chosen.every((draft) => draft.verse !== verse);
-  const lines = lineDrafts(verses, isFree, context);
-  choose(chosen, lines, chosen.length + 1);
-  choose(chosen, gaps, MOST_QUESTIONS);
-  choose(chosen, lines, FEWEST_QUESTIONS);
+  choose(chosen, gaps, ENOUGH_QUESTIONS);
+  const isFree = ({index}) => chosen.every(({verse}) => verse.index !== index);
+  const wanted = Math.max(chosen.length + 1, FEWEST_QUESTIONS);
+  take(chosen, lineDrafts(verses, isFree, context), wanted);
   if (chosen.length < FEWEST_QUESTIONS) {
+    const cut = verses.map((verse) => inPhrases(verse, context.script));
+    take(chosen, lineDrafts(cut, isFree, context), FEWEST_QUESTIONS);
     // The shortest psalms must use a verse twice. Its line is asked first.
-    const all = [...lineDrafts(verses, () => true, context), ...gaps];
-    choose(chosen, all, FEWEST_QUESTIONS, {shareVerses: true});
-  }
-  if (chosen.length < FEWEST_QUESTIONS) {
-    // Sentences too long for a line are cut at their commas.
-    const phrases = verses.filter(isFree).flatMap((verse) => {
-      const longest = verse.text
-        .split(', ')
-        .reduce((a, b) => (b.length > a.length ? b : a));
-      return {...verse, text: longest, lines: undefined};
-    });
-    choose(
+    take(chosen, gaps.values(), FEWEST_QUESTIONS);
+    take(
       chosen,
-      lineDrafts([...verses, ...phrases], isFree, context),
+      lineDrafts(cut, () => true, context),
       FEWEST_QUESTIONS,
     );
   }
@@ -85,26 +89,24 @@ function wordingOf({question, sentence, verse}, locale) {
   return `${question ?? gap(named(verse.own))}\n${sentence}`;
 }
 
-export default async function buildQuizzes(step) {
-  const {options, sources, contentDir, outDir} = step;
-  const translation = findTranslation(options.id);
-  const source = sources['translation-questions'];
-  const published = readPublished(source, translation);
-  const allVerses = await readQuizVerses(contentDir, translation.id);
+function quizzesOf(translation, allVerses, {english, published, credit}) {
   const script = SCRIPTS[translation.script];
   const random = randomFrom(translation.id);
-  const lexicon = buildLexicon(allVerses, script);
-  const context = {allVerses, lexicon, script, random};
+  const lexicon = buildLexicon(allVerses, english, script);
+  const context = {allVerses, english, lexicon, script, random};
+  const inScript = converterFor(translation);
   const [dealWords, dealLines] = [createDealer(random), createDealer(random)];
 
   const byChapter = new Map();
   for (const verse of allVerses) {
     const id = chapterIdOf(verse.kjv.start);
-    byChapter.set(id, [...(byChapter.get(id) ?? []), verse]);
+    byChapter.set(id, byChapter.get(id) ?? []);
+    byChapter.get(id).push(verse);
   }
-  const chapters = [...byChapter].map(([id, verses]) => {
+  return [...byChapter].map(([id, verses]) => {
     const {book, chapter} = splitVerseId(verses[0].kjv.start);
-    const drafts = draftQuiz(verses, published.get(id) ?? [], context);
+    const items = (published.get(id) ?? []).map(inScript);
+    const drafts = draftQuiz(verses, items, context);
     const quiz = drafts.sort(inAskingOrder).map((draft) => ({
       q: wordingOf(draft, translation.locale),
       ...(draft.sentence ? dealWords : dealLines)(draft),
@@ -112,9 +114,27 @@ export default async function buildQuizzes(step) {
       source: draft.question ? 'published' : 'text',
     }));
     const credits = drafts.some(({question}) => question)
-      ? [`${source.pin.credit} Adapted here as multiple choice.`]
+      ? [`${credit} Adapted here as multiple choice.`]
       : [];
     return {book, chapter, quiz, credits};
   });
-  writeChapterFile(outDir, `quiz-${translation.id}`, chapters);
+}
+
+/** Builds the quizzes of one language's translations, which share much work. */
+export default async function buildQuizzes(step) {
+  const {options, sources, built, contentDir, outDir} = step;
+  const source = sources['translation-questions'];
+  const shared = {
+    english: studyEnglish(await readQuizVerses(contentDir, PIVOT_ID)),
+    published: readPublished(source, options.language),
+    credit: source?.pin.credit,
+  };
+  for (const translation of TRANSLATIONS) {
+    const {id, language} = translation;
+    if (language === options.language && built.includes(`bibles/${id}`)) {
+      const verses = await readQuizVerses(contentDir, id);
+      const quizzes = quizzesOf(translation, verses, shared);
+      writeChapterFile(outDir, `quiz-${id}`, quizzes);
+    }
+  }
 }

@@ -1,40 +1,22 @@
 import {QUIZ_GAP} from '../../../logic/api/study.js';
 import {rangesOverlap} from '../../../logic/bible/verseIds.js';
-import {evenSample, isVerbIn} from './verses.js';
+import {evenSample} from './verses.js';
 
 const WRONG_OPTIONS = 3;
-const WRONG_OPTIONS_KEPT = 6;
+const WRONG_OPTIONS_KEPT = 5;
 // Enough to choose five questions from; more would only slow the build.
-const VERSES_TRIED = 10;
-const PUBLISHED_TRIED = 14;
+const VERSES_TRIED = 16;
+const PUBLISHED_TRIED = 30;
 // A wrong word is not mentioned within this many verses of the right one.
 const VERSE_CLEARANCE = 1;
 const PUBLISHED_CLEARANCE = 5;
-const chineseWords = new Intl.Segmenter('zh', {granularity: 'word'});
-
-const holdsText = (text, entry, script) =>
-  text.includes(entry.text) && script.find(text, entry.text).length > 0;
-
-/** Whether the characters are words of their own, not part of a longer one. */
-function standsAlone(text, start, end) {
-  const segments = chineseWords.segment(text);
-  return [start, end].every(
-    (index) => (segments.containing(index)?.index ?? index) === index,
-  );
-}
 
 /** Where the entry's word stands in a sentence that has it just once. */
-function onlyPlace(sentence, {text, isName}, script) {
-  const [place] = script.find(sentence, text);
-  const folded = sentence.toLowerCase();
-  const sought = text.toLowerCase();
+function onlyPlace(sentence, {text, folded}, script) {
+  const lowered = sentence.toLowerCase();
   return (
-    place &&
-    folded.indexOf(sought) === folded.lastIndexOf(sought) &&
-    (!script.isUnspaced ||
-      (isName && text.length > 1) ||
-      standsAlone(sentence, place.index, place.index + text.length)) &&
-    place
+    lowered.indexOf(folded) === lowered.lastIndexOf(folded) &&
+    script.find(sentence, text)[0]
   );
 }
 
@@ -49,23 +31,22 @@ function distanceTo({mentions: uses}, index) {
 }
 
 const areAlike = (a, b) =>
-  a.sense === b.sense ||
+  a.term.sense === b.term.sense ||
   a.folded.includes(b.folded) ||
   b.folded.includes(a.folded);
 
-/** Words of the answer's kind that suit the gap, the most plausible first. */
-function wrongEntries(answer, place, verse, {script, clearance, shown}) {
+/** The rivals that suit the gap in this language, the most plausible first. */
+function wrongEntries({answer, rivals, place, verse}, context, rule) {
   const ranked = [];
-  for (const entry of answer.rivals) {
-    const fit = script.fit(
-      Number(entry.befores.has(place.before)),
-      Number(entry.afters.has(place.after)),
-    );
-    const distance = fit && distanceTo(entry, verse.index);
-    if (distance > clearance) {
-      // A name is plausible for being near; another word, for reading well.
-      const merit = fit * (answer.isName ? 1 : 4) - Math.log(distance);
-      ranked.push({entry, fit, merit});
+  for (const {term, fit} of rivals) {
+    const entry = context.lexicon.get(term);
+    const distance =
+      entry &&
+      context.script.suits(entry, place) &&
+      distanceTo(entry, verse.index);
+    if (distance > rule.clearance) {
+      // A word is plausible for reading well, and for being used nearby.
+      ranked.push({entry, fit, merit: fit * 4 - Math.log(distance)});
     }
   }
   const chosen = [];
@@ -73,7 +54,7 @@ function wrongEntries(answer, place, verse, {script, clearance, shown}) {
     if (
       chosen.length < WRONG_OPTIONS_KEPT &&
       !areAlike(answer, each.entry) &&
-      !shown.includes(each.entry.text) &&
+      !rule.shown.includes(each.entry.text) &&
       !chosen.some(({entry}) => areAlike(entry, each.entry))
     ) {
       chosen.push(each);
@@ -83,31 +64,38 @@ function wrongEntries(answer, place, verse, {script, clearance, shown}) {
 }
 
 /** A draft for each word of `verse` that can be left out of `sentence`. */
-function gapsIn(sentence, verse, {lexicon, script}, rule) {
-  return [...new Set(verse.english)].flatMap((word) => {
-    const answer = lexicon.get(word);
+function gapsIn(sentence, verse, context, rule) {
+  const {english, lexicon, script} = context;
+  const drafts = [];
+  for (const use of english.uses.get(verse.kjv.start) ?? []) {
+    const answer = lexicon.get(use.term);
+    if (!answer || !sentence.includes(answer.text)) {
+      continue;
+    }
+    const rivals = english.rivalsOf(use);
     const place =
-      answer &&
-      sentence.includes(answer.text) &&
-      holdsText(verse.text, answer, script) &&
-      !isVerbIn(verse.english, word) &&
+      rivals.length >= WRONG_OPTIONS &&
+      script.find(verse.text, answer.text).length > 0 &&
       onlyPlace(sentence, answer, script);
     const wrong = place
-      ? wrongEntries(answer, place, verse, {script, ...rule})
+      ? wrongEntries({answer, rivals, place, verse}, context, rule)
       : [];
-    if (wrong.length < WRONG_OPTIONS) {
-      return [];
+    if (
+      wrong.length >= WRONG_OPTIONS &&
+      (script.isWhole?.(sentence, answer.text, place) ?? true)
+    ) {
+      const rest = sentence.slice(place.index + answer.text.length);
+      const fit = wrong.reduce((sum, each) => sum + each.fit, 0);
+      drafts.push({
+        verse,
+        sentence: sentence.slice(0, place.index) + QUIZ_GAP + rest,
+        answer: answer.text,
+        wrong: wrong.map(({entry}) => entry.text),
+        merit: Math.min(fit, 6) / 2 - Number(Boolean(use.term.isLoose)),
+      });
     }
-    const rest = sentence.slice(place.index + answer.text.length);
-    const suited = wrong.filter(({fit}) => fit === 2).length;
-    return {
-      verse,
-      sentence: sentence.slice(0, place.index) + QUIZ_GAP + rest,
-      answer: answer.text,
-      wrong: wrong.map(({entry}) => entry.text),
-      merit: Math.min(suited, 4) + wrong.length / 3 + Number(answer.isName),
-    };
-  });
+  }
+  return drafts;
 }
 
 /** Drafts that leave a word out of a verse, or of a long verse's clauses. */
@@ -126,6 +114,11 @@ export function verseGaps(verses, context) {
       )
       .flatMap((sentence) => gapsIn(sentence, verse, context, rule));
   });
+}
+
+function wordsAdded(question, answer) {
+  const words = answer.match(/\p{sc=Han}{1,2}|\p{L}{4,}/gu) ?? [];
+  return words.filter((word) => !question.includes(word)).length;
 }
 
 /**
@@ -153,8 +146,8 @@ export function publishedGaps(items, verses, context) {
       .map((draft) => ({
         ...draft,
         question,
-        // In a short answer, the gap is more surely the point of the question.
-        merit: draft.merit - (4 * answer.length) / script.longestPrompt,
+        // The less that an answer adds, the more surely the gap is its point.
+        merit: draft.merit - 1.5 * Math.log(1 + wordsAdded(question, answer)),
       }));
   });
 }

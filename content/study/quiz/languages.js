@@ -1,3 +1,6 @@
+/** The English translation through which every other's words are found. */
+export const PIVOT_ID = 'web';
+
 /** The folders of the published questions, by language. */
 export const PUBLISHED_FOLDERS = {en: 'eng', pt: 'por', zh: 'zht'};
 

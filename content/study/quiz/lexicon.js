@@ -2,38 +2,53 @@ import {TERMS} from './kinds.js';
 import {evenSample} from './verses.js';
 
 const FEWEST_VERSES = 4;
-const VERSES_SAMPLED = 40;
+const VERSES_SAMPLED = 24;
+const PLACES_SAMPLED = 150;
 const MIN_RECALL = 0.35;
 const MIN_PRECISION = 0.45;
 // A longer form wins if it is nearly as good: 獅子 over 獅, 예루살렘 over 예루.
-const LONGER_FORM_SHARE = 0.9;
+const LONGER_FORM_SHARE = 0.85;
 
-function indexBy(verses, keysOf, wanted) {
+/** Lists each verse once under each of its keys that is wanted. */
+function indexBy(verses, wanted, keysOf) {
   const index = new Map([...wanted].map((key) => [key, []]));
   for (const verse of verses) {
     for (const key of keysOf(verse)) {
-      index.get(key)?.push(verse);
+      const listed = index.get(key);
+      if (listed && listed.at(-1) !== verse) {
+        listed.push(verse);
+      }
     }
   }
   return index;
 }
 
+function countsOf(items) {
+  const counts = new Map();
+  for (const item of items) {
+    counts.set(item, (counts.get(item) ?? 0) + 1);
+  }
+  return counts;
+}
+
 /** The units that many of the verses share, with the share that has each. */
 function commonUnits(verses, script) {
   const sample = evenSample(verses, VERSES_SAMPLED);
-  const counts = new Map();
+  const units = [];
   for (const {text} of sample) {
-    for (const unit of script.units(text)) {
-      counts.set(unit, (counts.get(unit) ?? 0) + 1);
-    }
+    units.push(...new Set(script.units(text)));
   }
   const fewest = Math.max(FEWEST_VERSES, sample.length * MIN_RECALL);
-  return [...counts]
-    .filter(([unit, count]) => count >= fewest && !script.phrase?.test(unit))
-    .map(([unit, count]) => ({unit, recall: count / sample.length}));
+  const common = [];
+  countsOf(units).forEach((count, unit) => {
+    if (count >= fewest) {
+      common.push({unit, recall: count / sample.length});
+    }
+  });
+  return common;
 }
 
-function bestRendering(candidates, versesByUnit, ofSense) {
+function bestRendering(candidates, versesByUnit, ofSense, script) {
   const [best, ...others] = candidates
     .flatMap(({unit, recall}) => {
       const verses = versesByUnit.get(unit);
@@ -49,6 +64,7 @@ function bestRendering(candidates, versesByUnit, ofSense) {
     .sort((a, b) => b.score - a.score);
   return others.reduce(
     (chosen, other) =>
+      script.hasPartUnits &&
       other.unit.includes(chosen.unit) &&
       other.score >= best.score * LONGER_FORM_SHARE
         ? other
@@ -57,52 +73,55 @@ function bestRendering(candidates, versesByUnit, ofSense) {
   );
 }
 
-/** The term with what the translation's text shows of its word. */
+/** What the translation's text shows of a term's word; null if it is no noun. */
 function entryOf(term, {unit: text, verses}, ofSense, script) {
-  const places = verses.flatMap((verse) => script.find(verse.text, text));
+  const sample = evenSample(verses, PLACES_SAMPLED);
+  const places = sample.flatMap((verse) => script.find(verse.text, text));
+  if (script.isNoun && !script.isNoun({term, text, places, sample})) {
+    return null;
+  }
+  const mentions = [...verses, ...ofSense].map(({index}) => index);
   return {
-    ...term,
-    folded: text.toLowerCase(),
+    term,
     text,
-    mentions: Int32Array.from(
-      [...verses, ...ofSense],
-      ({index}) => index,
-    ).sort(),
-    befores: new Set(places.map(({before}) => before)),
-    afters: new Set(places.map(({after}) => after)),
+    folded: text.toLowerCase(),
+    mentions: Int32Array.from(mentions).sort(),
+    befores: countsOf(places.map(({before}) => before)),
+    afters: countsOf(places.map(({after}) => after)),
   };
 }
 
 /**
  * Finds each term's word in a translation: the one that comes in the same
- * verses as the English word, and in few others. Gives a map from the English
- * word to its entry, whose `rivals` are the entries of its kind.
+ * verses as the English word, and in few others. Gives a map from term to entry.
  */
-export function buildLexicon(verses, script) {
+export function buildLexicon(verses, english, script) {
   const versesByEnglish = indexBy(
     verses,
-    ({english}) => new Set(english),
     TERMS.map(({word}) => word),
+    ({kjv}) => english.uses.get(kjv.start)?.map(({term}) => term.word) ?? [],
   );
   const candidates = TERMS.map(({word}) =>
     commonUnits(versesByEnglish.get(word), script),
   );
-  const versesByUnit = indexBy(
-    verses,
-    ({text}) => script.units(text),
-    new Set(candidates.flat().map(({unit}) => unit)),
+  const wanted = new Set(candidates.flat().map(({unit}) => unit));
+  const versesByUnit = indexBy(verses, wanted, ({text}) =>
+    script.units(text, wanted),
   );
 
-  const entries = TERMS.flatMap((term, index) => {
+  const lexicon = new Map();
+  TERMS.forEach((term, index) => {
     const ofSense = new Set(
-      term.sense.flatMap((word) => versesByEnglish.get(word)),
+      [].concat(...term.sense.map((word) => versesByEnglish.get(word))),
     );
-    const rendering = bestRendering(candidates[index], versesByUnit, ofSense);
+    const words = candidates[index].filter(
+      ({unit}) => !script.isPhrase?.(unit, term),
+    );
+    const rendering = bestRendering(words, versesByUnit, ofSense, script);
     const entry = rendering && entryOf(term, rendering, ofSense, script);
-    return entry && (script.isNoun?.(entry) ?? true) ? [entry] : [];
+    if (entry) {
+      lexicon.set(term, entry);
+    }
   });
-  for (const entry of entries) {
-    entry.rivals = entries.filter(({kind}) => kind === entry.kind);
-  }
-  return new Map(entries.map((entry) => [entry.word, entry]));
+  return lexicon;
 }

@@ -1,14 +1,15 @@
 import {FIRST_NEW_TESTAMENT_BOOK} from '../../../logic/bible/books.js';
 import {splitVerseId} from '../../../logic/bible/verseIds.js';
+import {shuffled} from './options.js';
 import {chapterIdOf} from './verses.js';
 
-const WRONG_LINES = 6;
-const DRAFTS = 5;
+const WRONG_LINES = 5;
 const TRIES = 400;
 const REACH_IN_VERSES = 500;
 // A wrong line may share this much of its wording with the chapter.
 const MOST_SHARED = 0.34;
 const MOST_LENGTH_GAP = 0.3;
+const HASH_BITS = 2 ** 30 - 1;
 
 const tidy = (clause) =>
   clause
@@ -17,28 +18,50 @@ const tidy = (clause) =>
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 
 /** Clauses that read whole: no questions, and no "and he said:". */
-function linesOf(verse, {clauseEnd, lineLength: [shortest, longest]}) {
+function linesOf(verse, {clauseEnd, unfinished, lineLength: [least, most]}) {
   verse.lines ??= verse.text
     .split(clauseEnd)
-    .filter((clause) => !/[?？¿]|[,，：、]\P{L}*$|가로되$|사대$/u.test(clause))
+    .filter((clause) => clause.length >= least && !unfinished.test(clause))
     .map(tidy)
-    .filter(({length}) => length >= shortest && length <= longest);
+    .filter(({length}) => length >= least && length <= most);
   return verse.lines;
+}
+
+/** The verse cut at every mark, for a chapter that has too few whole clauses. */
+export const inPhrases = (verse, {lineLength: [least, most]}) => ({
+  ...verse,
+  lines: verse.text
+    .split(/[,;:.!?，；：。！？]/)
+    .map(tidy)
+    .filter(({length}) => length >= least * 0.7 && length <= most * 1.3),
+});
+
+// Numbers compare quickly, and a rare clash only makes a line seem less foreign.
+function hashOf(word) {
+  let hash = 0;
+  for (let at = 0; at < word.length; at++) {
+    hash = (hash * 31 + word.charCodeAt(at)) & HASH_BITS;
+  }
+  return hash;
 }
 
 /** Neighbouring words, or characters where a script is written in syllables. */
 function pairsOf(text) {
-  const parts = text.toLowerCase().match(/[가-힣\p{sc=Han}]|\p{L}+/gu) ?? [];
-  return parts.slice(1).map((part, index) => `${parts[index]} ${part}`);
+  const parts = text.toLowerCase().match(/[가-힣一-鿿]|[a-zà-ÿ]+/g) ?? [];
+  const hashes = parts.map(hashOf);
+  return hashes
+    .slice(1)
+    .map((hash, at) => (hashes[at] * 8191 + hash) & HASH_BITS);
 }
 
 /**
- * Drafts that ask which of four lines is in the chapter. The wrong ones are
- * from chapters nearby, are about as long, and share little wording with it.
+ * Yields drafts that ask which of four lines is in the chapter, from its verses
+ * in a random order. The wrong ones are from chapters nearby, are about as
+ * long, and share little wording with it.
  */
-export function lineDrafts(verses, isFree, {allVerses, script, random}) {
+export function* lineDrafts(verses, isFree, {allVerses, script, random}) {
   const chapterId = chapterIdOf(verses[0].kjv.start);
-  const wording = new Set(verses.flatMap(({text}) => pairsOf(text)));
+  const wording = new Set(pairsOf(verses.map(({text}) => text).join(' ')));
   const isForeign = (line) => {
     const pairs = pairsOf(line);
     const shared = pairs.filter((pair) => wording.has(pair));
@@ -68,17 +91,12 @@ export function lineDrafts(verses, isFree, {allVerses, script, random}) {
     return [...wrong];
   }
 
-  return verses
-    .filter(isFree)
-    .flatMap((verse) =>
-      linesOf(verse, script).map((answer) => ({
-        verse,
-        answer,
-        merit: random(),
-      })),
-    )
-    .sort((a, b) => b.merit - a.merit)
-    .slice(0, DRAFTS)
-    .map((draft) => ({...draft, wrong: wrongLines(draft.answer, draft.verse)}))
-    .filter(({wrong}) => wrong.length >= 3);
+  for (const verse of shuffled(verses, random)) {
+    for (const answer of shuffled(linesOf(verse, script), random)) {
+      const wrong = isFree(verse) ? wrongLines(answer, verse) : [];
+      if (wrong.length >= 3) {
+        yield {verse, answer, wrong};
+      }
+    }
+  }
 }

@@ -1,22 +1,29 @@
 import {createHash} from 'node:crypto';
 
 const OPTIONS = 4;
+const POOL_BYTES = 4096;
 
 /** Numbers in [0, 1) that depend only on `seed`, so that builds repeat. */
 export function randomFrom(seed) {
-  let pool = Buffer.alloc(0);
-  let refills = 0;
+  let pool;
+  let used = 0;
   return () => {
-    if (pool.length === 0) {
-      pool = createHash('shake128', {outputLength: 4096})
-        .update(`${seed} ${refills++}`)
+    if (used % POOL_BYTES === 0) {
+      pool = createHash('shake128', {outputLength: POOL_BYTES})
+        .update(`${seed} ${used}`)
         .digest();
     }
-    const value = pool.readUInt32BE() / 2 ** 32;
-    pool = pool.subarray(4);
+    const value = pool.readUInt32BE(used % POOL_BYTES) / 2 ** 32;
+    used += 4;
     return value;
   };
 }
+
+export const shuffled = (items, random) =>
+  items
+    .map((item) => ({item, order: random()}))
+    .sort((a, b) => a.order - b.order)
+    .map(({item}) => item);
 
 function* triplesOf(items) {
   for (let third = 2; third < items.length; third++) {
@@ -54,10 +61,7 @@ export function createDealer(random) {
       );
     ranks.forEach((rank) => (dealtByRank[rank] += 1 / ranks.length));
 
-    const options = [answer, ...triple]
-      .map((option) => ({option, order: random()}))
-      .sort((a, b) => a.order - b.order)
-      .map(({option}) => option);
+    const options = shuffled([answer, ...triple], random);
     return {options, answerIndex: options.indexOf(answer)};
   };
 }

@@ -11,18 +11,8 @@ const plainText = (html) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** The Chinese questions are published in Traditional script only. */
-function converterFor(script) {
-  if (script !== 'hans') {
-    return (text) => text;
-  }
-  const {Converter} = createRequire(import.meta.url)('opencc-js/t2cn');
-  return Converter({from: 'tw', to: 'cn'});
-}
-
 /** The published `{question, answer, range}` in a language, by chapter id. */
-export function readPublished(source, {language, script}) {
-  const convert = converterFor(script);
+export function readPublished(source, language) {
   const byChapter = new Map();
   const items = (source?.paths ?? [])
     .filter((path) => path.startsWith(`${PUBLISHED_FOLDERS[language]}/`))
@@ -33,10 +23,25 @@ export function readPublished(source, {language, script}) {
     const id = chapterIdOf(start);
     byChapter.set(id, byChapter.get(id) ?? []);
     byChapter.get(id).push({
-      question: convert(plainText(question)),
-      answer: convert(plainText(answer.join(' '))),
+      question: plainText(question),
+      answer: plainText(answer.join(' ')),
       range: {start, end},
     });
   }
   return byChapter;
+}
+
+/** Gives a function that puts a published item in a translation's script. */
+export function converterFor({script}) {
+  if (script !== 'hans') {
+    return (item) => item;
+  }
+  // The Chinese questions are published in Traditional script only.
+  const {Converter} = createRequire(import.meta.url)('opencc-js/t2cn');
+  const convert = Converter({from: 'tw', to: 'cn'});
+  return ({question, answer, range}) => ({
+    question: convert(question),
+    answer: convert(answer),
+    range,
+  });
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../logic/bible/verseIds.js';
 import {toWire} from '../../../logic/references/wire.js';
 import {writeChapterFile} from '../chapterFile.js';
+import {memoize} from '../memoize.js';
 import {readGrammar} from './grammar.js';
 import {transliterateGreek} from './greek.js';
 import {renumberAsKjv} from './renumber.js';
@@ -20,7 +21,7 @@ const tidyHebrew = (text) =>
 
 const tidyGreek = (text) => text.replace(/[¶¬[\]{}\d]/g, '').trim();
 
-const tidyGloss = (gloss) =>
+const tidyGloss = memoize((gloss) =>
   gloss
     .replace(/[{[(]\d+[.:]?\d*[)\]}]|[¿¶]/g, '')
     .replace(/<(.*?)>/g, '($1)')
@@ -28,28 +29,32 @@ const tidyGloss = (gloss) =>
     .split('/')
     .map((part) => part.trim().replace(/[.,;:]+$/, ''))
     .filter(Boolean)
-    .join(' · ');
+    .join(' · '),
+);
 
 /** The source marks syllables by dots, and the stress by a capital. */
-const tidyTransliteration = (text = '') =>
+const tidyTransliteration = memoize((text = '') =>
   text
     .replace(/[;/\\]/g, '')
     .replace(/-$/, '')
     .replaceAll('.', '·')
-    .toLowerCase();
+    .toLowerCase(),
+);
+
+const latinOfGreek = memoize(transliterateGreek);
 
 function describeWord(word, tag, {isGreek, describe, notes}) {
   // The first set's own code is often cut short, and then no table has it.
-  const described =
-    describe(tag.code ?? '', isGreek) ?? describe(word.morph, isGreek);
-  described?.notes.forEach(([label, note]) => (notes[label] ??= note));
+  const tagged = describe(tag.code ?? '');
+  const described = tagged.grammar ? tagged : describe(word.morph);
+  described.notes.forEach(([label, note]) => (notes[label] ??= note));
   return {
     original: isGreek ? tidyGreek(word.text) : tidyHebrew(word.text),
     transliteration: isGreek
-      ? transliterateGreek(word.text)
+      ? latinOfGreek(word.text)
       : tidyTransliteration(tag.transliteration),
     gloss: tidyGloss(word.gloss),
-    grammar: described?.grammar ?? '',
+    grammar: described.grammar,
     // For a bare suffix, the source has a code in place of a dictionary form.
     lemma: lettersOf(tag.lemma ?? '') ? tag.lemma : word.lemma,
     lemmaGloss: tag.lemmaGloss ?? '',
@@ -71,8 +76,9 @@ function tagFinder(tagged) {
   };
 }
 
-function* chaptersOfBook(book, {chapters}, tagsAround, describe) {
+function* chaptersOfBook(book, {chapters}, tagsAround, grammar) {
   const isGreek = book >= FIRST_NEW_TESTAMENT_BOOK;
+  const describe = isGreek ? grammar.ofGreek : grammar.ofHebrew;
   for (const [number, verses] of Object.entries(chapters)) {
     const chapter = Number(number);
     const notes = {};
@@ -105,7 +111,7 @@ function bookOfTags(path) {
 
 function* allChapters(sources) {
   const {'step-interlinear': interlinear, 'step-words': tags} = sources;
-  const describe = readGrammar(sources['step-morph-codes']);
+  const grammar = readGrammar(sources['step-morph-codes']);
   const credits = [interlinear.pin.credit, tags.pin.credit];
   for (const path of interlinear.paths) {
     const book = Number(/\/(\d+)-/.exec(path)[1]);
@@ -113,7 +119,7 @@ function* allChapters(sources) {
     const tagsAround = tagFinder(readTags(tags.text(tagsPath)));
     const listed = JSON.parse(gunzipSync(interlinear.bytes(path)));
     renumberAsKjv(book, listed.chapters);
-    for (const chapter of chaptersOfBook(book, listed, tagsAround, describe)) {
+    for (const chapter of chaptersOfBook(book, listed, tagsAround, grammar)) {
       yield {...chapter, credits};
     }
   }

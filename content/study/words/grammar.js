@@ -1,4 +1,5 @@
 import {GRAMMAR_JOINER} from '../../../logic/api/study.js';
+import {memoize} from '../memoize.js';
 
 const RECORD = /^(\S+)\t"?(Function=.*)\r?\n.*\r?\n\t(.*)/gm;
 
@@ -82,8 +83,8 @@ const partsOf = (code, isGreek) =>
         .map((part) => code[0] + part);
 
 /**
- * Gives `describe(code, isGreek)` → `{grammar, notes}`, or null for a code that
- * the tables lack. `notes` explains each part of `grammar`.
+ * Gives `ofHebrew(code)` and `ofGreek(code)` → `{grammar, notes}`, both empty
+ * for a code that the tables lack. `notes` explains each part of `grammar`.
  */
 export function readGrammar(source) {
   const records = new Map();
@@ -92,12 +93,14 @@ export function readGrammar(source) {
       records.set(code, [labelOf(fields), explanationOf(line)]);
     }
   }
-  return (code, isGreek) => {
-    const parts = partsOf(code, isGreek).map((part) => records.get(part));
-    if (parts.length === 0 || !parts.every(Boolean)) {
-      return null;
-    }
-    const grammar = parts.map(([label]) => label).join(GRAMMAR_JOINER);
-    return {grammar, notes: parts};
-  };
+  const describer = (isGreek) =>
+    memoize((code) => {
+      const parts = partsOf(code, isGreek).map((part) => records.get(part));
+      const notes = parts.every(Boolean) ? parts : [];
+      return {
+        grammar: notes.map(([label]) => label).join(GRAMMAR_JOINER),
+        notes,
+      };
+    });
+  return {ofHebrew: describer(false), ofGreek: describer(true)};
 }

@@ -1,29 +1,40 @@
+import {memoize} from '../memoize.js';
+
 const VERSE_LINE = /^\w{3}\.(\d+)\.(\d+)/;
 const WORD_DIVIDER = '; ';
 
 /** A word's bare letters, by which the two sets of words are joined. */
-export const lettersOf = (word) =>
+export const lettersOf = memoize((word) =>
   word
     .replace(/[\\׃].*/, '')
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^א-תα-ω]/g, '');
+    .replace(/[^א-תα-ω]/g, ''),
+);
 
 /** Braces mark the main part of a Hebrew word, among its affixes. */
-const mainPart = (cell = '') =>
-  (/\{(.*?)\}/.exec(cell)?.[1] ?? cell).replaceAll('_', ' ').trim();
+const mainPart = memoize((cell) =>
+  (/\{(.*?)\}/.exec(cell)?.[1] ?? cell).replaceAll('_', ' ').trim(),
+);
+
+const strongOf = memoize((cell) =>
+  mainPart(cell).replace(/^(.)0*(\d+).*/, '$1$2'),
+);
 
 function tagsInRow(row) {
-  const [strongs, words, lemmas, meanings, sounds, codes, numbers] = row
-    .split('\t')
-    .slice(2)
-    .map((cell) => cell.split(WORD_DIVIDER));
+  const [, , strongs, words, lemmas, meanings, sounds, codes, numbers] =
+    row.split('\t');
+  const all = words?.split(WORD_DIVIDER) ?? [];
   // A cell that doesn't pair off with the words can't be shared among them.
-  const at = (cells, index) =>
-    cells?.length === words.length ? cells[index].trim() : '';
-  return (words ?? []).map((word, index) => ({
+  const at = (cell = '', index) => {
+    const parts = cell.includes(WORD_DIVIDER)
+      ? cell.split(WORD_DIVIDER)
+      : [cell];
+    return parts.length === all.length ? parts[index].trim() : '';
+  };
+  return all.map((word, index) => ({
     letters: lettersOf(word),
-    strong: mainPart(at(strongs, index)).replace(/^(.)0*(\d+).*/, '$1$2'),
+    strong: strongOf(at(strongs, index)),
     lemma: mainPart(at(lemmas, index)),
     lemmaGloss: mainPart(at(meanings, index)),
     transliteration: at(sounds, index),
