@@ -1,8 +1,7 @@
-// Speaks one text into an MP3 file, off the thread that answers requests.
+// Speaks one text into MP3 frames, off the thread that answers requests.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {writeFile} from 'node:fs/promises';
-import {workerData} from 'node:worker_threads';
+import {parentPort, workerData} from 'node:worker_threads';
 
 import {createMp3Encoder} from 'wasm-media-encoders';
 
@@ -13,28 +12,32 @@ const KILOBITS_PER_SECOND = 32;
 const WORDS_PER_MINUTE = '165';
 const TIMEOUT_MS = 120_000;
 
-async function* samplesIn(wav) {
+/** Yields the samples, each the mean of `step` of espeak-ng's. */
+async function* samplesIn(wav, step) {
+  const bytesEach = 2 * step;
   let pending = Buffer.alloc(0);
   let offset = WAV_HEADER_BYTES;
   for await (const chunk of wav) {
     pending = Buffer.concat([pending, chunk]);
-    const count = (pending.length - offset) >> 1;
+    const count = Math.floor((pending.length - offset) / bytesEach);
     if (count > 0) {
+      const view = new DataView(pending.buffer, pending.byteOffset + offset);
       const samples = new Float32Array(count);
-      for (let index = 0; index < count; index++) {
-        samples[index] = pending.readInt16LE(offset + index * 2) / 32_768;
+      for (let index = 0; index < count * step; index++) {
+        samples[(index / step) | 0] +=
+          view.getInt16(index * 2, true) / (32_768 * step);
       }
       yield samples;
-      pending = pending.subarray(offset + count * 2);
+      pending = pending.subarray(offset + count * bytesEach);
       offset = 0;
     }
   }
 }
 
-async function encode(wav, encoder) {
+async function encode(sound, encoder) {
   // The encoder reuses its buffer, so each piece is copied.
   const pieces = [];
-  for await (const samples of samplesIn(wav)) {
+  for await (const samples of sound) {
     pieces.push(Buffer.from(encoder.encode([samples])));
   }
   if (pieces.length === 0) {
@@ -43,15 +46,18 @@ async function encode(wav, encoder) {
   return Buffer.concat([...pieces, encoder.finalize()]);
 }
 
-const {program, voice, text, path} = workerData;
+const {program, voice, text, isLong} = workerData;
+
+// Half the samples take half the time to encode, and sound a little duller.
+const step = isLong ? 2 : 1;
 
 // A constant bit rate lets players seek exactly.
 const mp3Encoder = await createMp3Encoder();
 mp3Encoder.configure({
   channels: 1,
-  sampleRate: SAMPLE_RATE,
-  outputSampleRate: SAMPLE_RATE,
-  bitrate: KILOBITS_PER_SECOND,
+  sampleRate: SAMPLE_RATE / step,
+  outputSampleRate: SAMPLE_RATE / step,
+  bitrate: KILOBITS_PER_SECOND / step,
 });
 
 const espeak = spawn(
@@ -61,10 +67,10 @@ const espeak = spawn(
 );
 espeak.stdin.end(text);
 const [mp3, [exitCode]] = await Promise.all([
-  encode(espeak.stdout, mp3Encoder),
+  encode(samplesIn(espeak.stdout, step), mp3Encoder),
   once(espeak, 'close'),
 ]);
 if (exitCode !== 0) {
   throw new Error(`espeak-ng ended with ${exitCode}.`);
 }
-await writeFile(path, mp3);
+parentPort.postMessage(mp3);

@@ -1,7 +1,7 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
-import {mkdir, rename, rm} from 'node:fs/promises';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
 import {delimiter, dirname, join} from 'node:path';
 import {Worker} from 'node:worker_threads';
 
@@ -16,6 +16,9 @@ import {stemOf} from './recordings.js';
 const VOICES = {bsb: 'en-us', web: 'en-us', kjv: 'en-gb', rv1909: 'es-419'};
 const AT_ONCE = 2;
 const MAX_WAITING = 8;
+// About three minutes of speech. Psalm 119, the longest chapter, makes four.
+const PART_CHARACTERS = 3300;
+const LONG_CHARACTERS = 2 * PART_CHARACTERS;
 const WORKER = new URL('./narrationWorker.js', import.meta.url);
 const PROGRAM = process.platform === 'win32' ? 'espeak-ng.exe' : 'espeak-ng';
 
@@ -38,12 +41,35 @@ async function scriptOf(bible, place) {
   return [`${chapterTitle(place)}.\n`, ...lines].join('\n');
 }
 
+/** The text in parts of about equal length, divided between its lines. */
+function partsOf(text) {
+  const count = Math.ceil(text.length / PART_CHARACTERS);
+  const parts = Array(count).fill('');
+  let done = 0;
+  for (const line of text.split(/(?<=\n)/)) {
+    parts[Math.floor((done * count) / text.length)] += line;
+    done += line.length;
+  }
+  return parts.filter(Boolean);
+}
+
+/** Parts are spoken side by side; MP3 frames can be joined end to end. */
+const speak = (speech) =>
+  Promise.all(
+    partsOf(speech.text).map(async (text) => {
+      const isLong = speech.text.length > LONG_CHARACTERS;
+      const workerData = {...speech, text, isLong};
+      const worker = new Worker(WORKER, {workerData, execArgv: []});
+      const [frames] = await once(worker, 'message');
+      return frames;
+    }),
+  );
+
 async function speakInto(path, speech) {
   const partial = `${path}.${randomUUID()}.part`;
   try {
     await mkdir(dirname(path), {recursive: true});
-    const workerData = {...speech, path: partial};
-    await once(new Worker(WORKER, {workerData, execArgv: []}), 'exit');
+    await writeFile(partial, await speak(speech));
     await rename(partial, path);
   } catch (cause) {
     await rm(partial, {force: true});
