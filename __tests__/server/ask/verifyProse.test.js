@@ -3,27 +3,10 @@ import {test} from 'node:test';
 
 import fc from 'fast-check';
 
-import {DEFAULT_TRANSLATION_IDS} from '../../../logic/bible/translations.js';
-import {fromWire} from '../../../logic/references/wire.js';
-import {plainText} from '../../../server/ask/parts.js';
-import {openScripture} from '../../../server/ask/scripture.js';
-import {verifyProse} from '../../../server/ask/verify/verifyProse.js';
-import {builtBible, needsBibles} from '../../support/builtContent.js';
+import {needsBibles} from '../../support/builtContent.js';
+import {assertBecomes, verified} from '../../support/verifiedProse.js';
 
 const options = needsBibles('bsb', 'rv1909', 'krv', 'cuvs');
-
-async function verified(prose, locale = 'en') {
-  const id = DEFAULT_TRANSLATION_IDS[locale];
-  const scripture = openScripture({open: builtBible}, id, locale);
-  const known = [await scripture.read(fromWire('John 10:11'))];
-  return plainText((await verifyProse(prose, {scripture, known})).parts);
-}
-
-async function assertBecomes(cases) {
-  for (const [prose, expected = prose, locale] of cases) {
-    assert.equal(await verified(prose, locale), expected);
-  }
-}
 
 test('sound prose is left as it is', options, () =>
   assertBecomes([

@@ -1,29 +1,4 @@
 import {foldLetters} from '../../../logic/search/fold.js';
-import {MARKER} from './markers.js';
-
-const NOT_IN_WORD = '(?<![\\p{sc=Latin}\\p{N}])';
-const WORD_ENDS = '(?!\\p{sc=Latin})';
-
-/** A quotation that is never closed runs to the end of its line. */
-const QUOTATION = new RegExp(
-  [
-    ...['“”', '«»', '「」', '『』', '„“', '""', '＂＂'].flatMap(
-      ([open, close]) => [`${open}([^${close}]*)${close}`, `${open}(.*)`],
-    ),
-    `${NOT_IN_WORD}['‘](?=\\S)([^\\n]{1,600}?)['’]${WORD_ENDS}`,
-    '\\*{1,2}(?=\\S)([^*\\n]+)\\*{1,2}',
-    '^> ?(.+)',
-  ].join('|'),
-  'gmu',
-);
-
-/** "Proverbs 6:6 says: ..." quotes without quotation marks. */
-const SAYS =
-  '(?:says|reads|states|declares|written|dice|escrito|diz|sinasabi|nasusulat|说|說|写道|寫道|记着|記著)';
-const UNMARKED = new RegExp(
-  `((?:${MARKER} ?${SAYS} ?[:,：，]|${SAYS} ?[:：]|(?<=^|[.!?] |[。！？])${MARKER} ?[:：]) ?)(\\p{L}[^.!?。！？(（\\n\\uE000-\\uF8FF]*[\\p{L}\\p{N}])(?=[.!?。！？]| ?[(（]|$)`,
-  'gmu',
-);
 
 const WORD = /\p{sc=Han}|\p{sc=Hangul}|[\p{sc=Latin}\p{N}\p{M}]+|\p{L}+/gu;
 const ELLIPSIS = /\.{3}|…+|\[[^\]]*]/;
@@ -35,26 +10,7 @@ const wordsOf = (text) =>
     end: index + word.length,
   }));
 
-/** Puts a marker in place of each quotation; citations in one follow it. */
-export function markQuotations(prose, markers) {
-  const anyMarker = new RegExp(` ?[(（]?(${MARKER})[)）]?`, 'g');
-  const mark = (inside, details) => {
-    const cited = [...inside.matchAll(anyMarker)]
-      .map(([, one]) => one)
-      .join('');
-    const quoted = inside.replace(anyMarker, '').trim();
-    if (wordsOf(quoted).length === 0) {
-      return inside;
-    }
-    return markers.mark({quoted, ...details}) + (cited && ` (${cited})`);
-  };
-  return prose
-    .replace(QUOTATION, (whole, ...groups) => {
-      const inside = groups.find((group) => typeof group === 'string');
-      return mark(inside, {isEmphasis: whole.startsWith('*')});
-    })
-    .replace(UNMARKED, (whole, before, inside) => before + mark(inside));
-}
+export const hasWords = (text) => wordsOf(text).length > 0;
 
 /** A word or two in quotation marks names a term; it doesn't quote a verse. */
 export function isTerm(quoted) {

@@ -1,7 +1,8 @@
 import {inBrackets, listLinks, mergeParts} from '../parts.js';
 import {markCitations} from './citations.js';
 import {createMarkers, MARKER} from './markers.js';
-import {exactWords, isTerm, likestVerse, markQuotations} from './quotations.js';
+import {markQuotations} from './markQuotations.js';
+import {exactWords, isTerm, likestVerse} from './quotations.js';
 
 const MAX_PROSE_LENGTH = 4000;
 
@@ -10,7 +11,7 @@ const CLOSE = '[)）\\]]';
 /** "(see John 3:16, KJV)": brackets that hold citations and little else. */
 const ASIDE = `${OPEN}[^()（）[\\]\\uE000-\\uF8FF]{0,16}(${MARKER})[^()（）[\\]\\uE000-\\uF8FF]{0,16}${CLOSE}`;
 const SENTENCE = new RegExp(
-  `[^\\n]*?(?:(?:[.!?]+(?=\\s|$)|[。！？]+)(?: ?${ASIDE}[.。]?| [—–-] ?${MARKER})?|$) *\\n*`,
+  `(?:\\([^()\\n]*\\)|[^\\n])*?(?:(?:[.!?]+(?=\\s|$)|[。！？]+)(?: ?${ASIDE}[.。]?| ?[—–-]{1,2} ?${MARKER})?|$) *\\n*`,
   'gm',
 );
 const CITED_STRAIGHT_AFTER = new RegExp(
@@ -23,6 +24,7 @@ function tidy(prose) {
   const plain = prose
     .replace(new RegExp(MARKER, 'g'), '')
     .replace(/\[\[|]]|^#+ +/gm, '')
+    .replaceAll('&quot;', '"')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n\s*/g, '\n\n')
     .trim();
@@ -44,15 +46,18 @@ function citedFor(sentence, index, {atomAt}) {
 }
 
 /** A quotation in the passage's own words, or null if it is not Scripture. */
-function checkQuotation({quoted, isEmphasis}, cited, {scripture, known}) {
-  if (isTerm(quoted)) {
+function checkQuotation(quotation, cited, {scripture, known}) {
+  const {quoted, isEmphasis, isAttributed} = quotation;
+  if (isTerm(quoted) && !isAttributed) {
     return {parts: [{text: quoted}]};
   }
   const passages = cited?.passages ?? known;
   const holder = passages.find(({text}) => exactWords(quoted, text));
   const like = holder ? null : likestVerse(quoted, passages);
   if (!holder && !like) {
-    return isEmphasis && !cited ? {parts: [{text: quoted}]} : null;
+    return isEmphasis && !cited && !isAttributed
+      ? {parts: [{text: quoted}]}
+      : null;
   }
   const [open, close] = QUOTE_MARKS[scripture.locale] ?? '“”';
   const stop = /[.!?,。！？，]$/.exec(quoted)?.[0] ?? '';
@@ -117,7 +122,7 @@ function checkSentence(marked, markers, context) {
 export async function verifyProse(prose, context) {
   const markers = createMarkers();
   const cited = await markCitations(tidy(prose), context, markers);
-  const sentences = markQuotations(cited, markers)
+  const sentences = markQuotations(cited, context, markers)
     .match(SENTENCE)
     .map((sentence) => checkSentence(sentence, markers, context));
   const parts = mergeParts(sentences.flatMap((sentence) => sentence.parts));
