@@ -78,4 +78,24 @@ if (process.env.TEST_DATABASE_URL) {
     await relay.mend();
     assert.equal((await reader.get('/account')).body.id, reader.id);
   });
+
+  test('a query that hangs leaves no open transaction for other requests', async (t) => {
+    const owner = await serverFor(t);
+    const server = await startTestServer({
+      sharing: owner,
+      env: {DATABASE_URL: `${owner.env.DATABASE_URL}?query_timeout=1000`},
+      prepare: (app) =>
+        app.post('/hanging', () =>
+          app.db.transaction().execute(async (trx) => {
+            await trx.updateTable('users').set({email: 'undone'}).execute();
+            await sql`select pg_sleep(2.3)`.execute(trx);
+          }),
+        ),
+    });
+    t.after(() => server.close());
+    const reader = await server.signUp();
+    const {status, body} = await reader.post('/hanging');
+    assert.deepEqual([status, body.code], [503, 'database_unavailable']);
+    assert.equal((await reader.get('/account')).body.email, reader.email);
+  });
 }

@@ -36,13 +36,15 @@ export async function findSession(db, token, now) {
     .where('tokenHash', '=', tokenHash)
     .where('lastUsedAt', '>', daysBefore(now, IDLE_DAYS))
     .executeTakeFirst();
-  // At most one write a day keeps a session alive.
+  // At most one write a day keeps a session alive. It can wait for a later
+  // request, so a full disk stops nobody from reading their journal.
   if (session && session.lastUsedAt < daysBefore(now, 1)) {
     await db
       .updateTable('sessions')
       .set({lastUsedAt: now.toISOString()})
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch(() => {});
   }
   return session;
 }

@@ -7,7 +7,7 @@ const UNREACHABLE =
   /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)|ECONN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53300|3D000)/;
 // node-postgres gives these no code.
 const CONNECTION_LOST =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client (has encountered a connection error|was closed))/;
 const NUL_IN_TEXT = '22021';
 
 export const isDamagedFile = (error) => DAMAGED.test(error.code);
