@@ -4,14 +4,17 @@ import Video from 'react-native-video';
 
 import {AppError} from '../../logic/AppError';
 
-// The one player. It is driven by calls rather than props, because Android
-// doesn't update views in the background, where chapters follow one another.
+// The one player. Its first source is a prop, since a call made before the
+// native view exists is dropped. Later ones are calls, because Android doesn't
+// update views in the background, where chapters follow one another.
 
 let report = () => {};
 let redraw = () => {};
 let video = null;
 let loading = null;
-let settings = {isMounted: false, paused: true, rate: 1};
+// What the view holds: `{source, duration, position}`.
+let track = null;
+let settings = {key: 0, firstSource: null, paused: true, rate: 1};
 
 function change(changes) {
   settings = {...settings, ...changes};
@@ -20,9 +23,21 @@ function change(changes) {
 
 function attach(mounted) {
   video = mounted;
-  if (video && loading) {
-    video.setSource(loading.source);
+}
+
+const startingAt = (source, seconds) => ({
+  ...source,
+  startPosition: Math.round(seconds * 1000),
+});
+
+function giveSource(source, position) {
+  const started = startingAt(source, position);
+  if (track && video) {
+    video.setSource(started);
+  } else {
+    change({key: settings.key + 1, firstSource: started});
   }
+  track = {source, position};
 }
 
 function endLoading(outcome, value) {
@@ -43,11 +58,14 @@ const player = {
   /** Resolves with the duration in seconds, paused at `startAt`. */
   load: (source, {startAt, title, artist}) =>
     new Promise((resolve, reject) => {
-      const startPosition = Math.round(startAt * 1000);
-      const metadata = {title, artist};
-      loading = {resolve, reject, source: {...source, startPosition, metadata}};
-      change({isMounted: true});
-      attach(video);
+      // Android ignores the source that it already has, and reports no load.
+      if (video && track?.duration && track.source.uri === source.uri) {
+        video.seek(startAt);
+        resolve(track.duration);
+      } else {
+        loading = {resolve, reject};
+        giveSource({...source, metadata: {title, artist}}, startAt);
+      }
     }),
 
   play() {
@@ -67,8 +85,9 @@ const player = {
   /** Also takes the controls off the lock screen. */
   stop() {
     loading = null;
+    track = null;
     player.pause();
-    change({isMounted: false});
+    change({firstSource: null});
   },
 };
 
@@ -76,13 +95,20 @@ export default player;
 
 const events = {
   onEnd: () => report('ended'),
-  onLoad: ({duration}) => endLoading('resolve', duration),
-  onProgress: ({currentTime}) => report('position', currentTime),
+  onLoad({duration}) {
+    track &&= {...track, duration};
+    endLoading('resolve', duration);
+  },
+  onProgress({currentTime}) {
+    track &&= {...track, position: currentTime};
+    report('position', currentTime);
+  },
   onAudioBecomingNoisy() {
     player.pause();
     report('playing', false);
   },
   onError() {
+    track = null;
     if (loading) {
       endLoading('reject', new AppError('playback_failed'));
     } else {
@@ -103,18 +129,26 @@ function subscribe(onChange) {
   redraw = onChange;
   return () => {
     redraw = () => {};
+    // Android makes its window anew, as for a change of text size, and the
+    // player goes with it. The next one waits at the same place.
+    if (track) {
+      const firstSource = startingAt(track.source, track.position);
+      change({firstSource, paused: true});
+      report('playing', false);
+    }
   };
 }
 
 /** Mounted at the first play: on iOS it claims the audio session. */
 export function PlayerSurface() {
-  const {isMounted, paused, rate} = useSyncExternalStore(
+  const {firstSource, key, paused, rate} = useSyncExternalStore(
     subscribe,
     () => settings,
   );
   return (
-    isMounted && (
+    firstSource && (
       <Video
+        key={key}
         {...events}
         ignoreSilentSwitch="ignore"
         paused={paused}
@@ -124,6 +158,7 @@ export function PlayerSurface() {
         rate={rate}
         ref={attach}
         showNotificationControls
+        source={firstSource}
         style={styles.unseen}
       />
     )
