@@ -7,7 +7,7 @@ const folder = downloadFolder('bibles');
 export const listBibleFiles = folder.list;
 
 export const openBibleFile = (name) =>
-  openDatabase(name, {location: folder.path, readOnly: true});
+  openDatabase(name, {folder, readOnly: true});
 
 export const removeBibleFile = folder.remove;
 
@@ -18,9 +18,6 @@ export async function downloadBibleFile(name, download) {
   await folder.make();
   await requireSpace(sizeBytes);
   try {
-    if (signal.aborted) {
-      return;
-    }
     const {statusCode} = await fetchInto(folder.pathOf(partial), {
       url,
       signal,

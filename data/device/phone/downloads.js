@@ -1,12 +1,11 @@
 import * as files from '@dr.pogodin/react-native-fs';
 
 import {AppError} from '../../../logic/AppError';
+import {localFolder} from './localFolder';
 
 export function downloadFolder(folderName) {
-  const path = `${files.DocumentDirectoryPath}/${folderName}`;
+  const {path, make} = localFolder(folderName);
   const pathOf = (name) => `${path}/${name}`;
-  // Apple asks to keep what can be downloaded again out of backups.
-  const make = () => files.mkdir(path, {NSURLIsExcludedFromBackupKey: true});
 
   async function remove(name) {
     if (await files.exists(pathOf(name))) {
@@ -47,6 +46,10 @@ export async function requireSpace(sizeBytes) {
 export const fetchInto = (toFile, {url, headers, signal, onBytes}) =>
   new Promise((resolve, reject) => {
     const interrupted = () => reject(new AppError('offline'));
+    if (signal.aborted) {
+      interrupted();
+      return;
+    }
     const {jobId, promise} = files.downloadFile({
       fromUrl: url,
       toFile,
