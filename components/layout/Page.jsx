@@ -1,7 +1,9 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {HeaderHeightContext} from '@react-navigation/elements';
 import {useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SPACING, column} from '../../styles/metrics';
 import {keyboardScrolling} from './keyboardScrolling';
@@ -11,6 +13,8 @@ export default function Page(props) {
   const {children, footer, scrolls = true, scrollRef, testID} = props;
   const {colors} = useTheme();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const {bottom} = useSafeAreaInsets();
 
   return (
     <KeyboardAvoidingView
@@ -31,6 +35,7 @@ export default function Page(props) {
         children
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
+      {!isAboveTabs && <View style={{height: bottom}} testID="homeBarRoom" />}
     </KeyboardAvoidingView>
   );
 }

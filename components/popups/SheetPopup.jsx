@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -41,7 +41,6 @@ export default function SheetPopup(props) {
       animationInTiming={ANIMATION_MS}
       animationOutTiming={ANIMATION_MS}
       aria-label={inline ? undefined : title}
-      avoidKeyboard
       backdropOpacity={0.45}
       backdropTransitionInTiming={ANIMATION_MS}
       backdropTransitionOutTiming={ANIMATION_MS}
@@ -52,34 +51,42 @@ export default function SheetPopup(props) {
       onBackdropPress={onClose}
       onModalHide={onHidden}
       style={styles.modal}>
-      <View
-        onLayout={
-          onHeight && (({nativeEvent}) => onHeight(nativeEvent.layout.height))
-        }
-        style={[styles.sheet, surface]}
-        testID={testID}>
-        <View style={styles.head}>
-          <Headline style={styles.title} variant="titleMedium">
-            {title}
-          </Headline>
-          <IconAction
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
+      {/* The modal's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        <View
+          onLayout={
+            onHeight && (({nativeEvent}) => onHeight(nativeEvent.layout.height))
+          }
+          style={[styles.sheet, surface]}
+          testID={testID}>
+          <View style={styles.head}>
+            <Headline style={styles.title} variant="titleMedium">
+              {title}
+            </Headline>
+            <IconAction
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            {...keyboardScrolling}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
         </View>
-        <ScrollView
-          {...keyboardScrolling}
-          contentContainerStyle={styles.body}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  aboveKeyboard: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   body: {gap: SPACING, padding: SPACING * 1.5, paddingTop: 2},
   head: {
     alignItems: 'center',
@@ -87,7 +94,7 @@ const styles = StyleSheet.create({
     padding: SPACING / 2,
     paddingLeft: SPACING * 1.5,
   },
-  modal: {justifyContent: 'flex-end', margin: 0},
+  modal: {margin: 0},
   sheet: {
     ...column,
     borderTopLeftRadius: RADIUS * 1.5,
