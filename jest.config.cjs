@@ -9,11 +9,12 @@ const UNCOMPILED = [
   'immer',
 ];
 
-module.exports = {
-  testTimeout: 180_000,
-  testMatch: ['<rootDir>/__tests__/**/*.test.js?(x)'],
+const runningAs = (platform, testMatch) => ({
+  displayName: platform,
+  testMatch: [`<rootDir>/__tests__/${testMatch}`],
   testPathIgnorePatterns: ['/__tests__/(logic|content|server)/'],
   preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/__tests__/support/app/setup.js',
@@ -29,4 +30,12 @@ module.exports = {
   },
   transform: {'\\.(jsx?|mjs|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    runningAs('ios', '**/*.test.js?(x)'),
+    runningAs('android', '**/{screens,contract,audioPlayer}.test.jsx'),
+  ],
 };

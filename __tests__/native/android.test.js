@@ -78,8 +78,8 @@ test('only the activity is open to other apps', () => {
 });
 
 test('no library brings a permission that we have not chosen', () => {
-  const {dependencies} = JSON.parse(readText('package.json'));
-  const asked = [...Object.keys(dependencies), 'expo-file-system']
+  const {devDependencies} = JSON.parse(readText('package.json'));
+  const asked = [...Object.keys(devDependencies), 'expo-file-system']
     .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
     .filter(hasFile)
     .flatMap(readElements);

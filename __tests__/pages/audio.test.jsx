@@ -9,37 +9,27 @@ import {
 import {join} from 'node:path';
 
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import axios from 'axios';
 
 // First, since it gives the app the test server's address.
-import {renderApp, startStore, withServer} from '../support/app/renderApp';
+import {
+  PATIENCE,
+  renderApp,
+  startStore,
+  subscribe,
+  withServer,
+} from '../support/app/renderApp';
 import {
   chaptersDropped,
   chaptersWanted,
   selectAudioDownloads,
 } from '../../data/store/audio/downloads';
-import {entitlementLoaded, openSession} from '../../data/store/session';
 import * as files from '../support/app/filesStandIn';
+import {video} from '../support/app/videoStandIn';
 import {sampleMp3, writeFiles} from '../support/audioSample';
-
-// react-native-video's handle, which notes what it is told and plays nothing.
-const mockVideo = {
-  setSource: jest.fn(),
-  resume: jest.fn(),
-  pause: jest.fn(),
-  seek: jest.fn(),
-  props: null,
-};
-jest.mock('react-native-video', () => ({ref, ...props}) => {
-  mockVideo.props = props;
-  require('react').useImperativeHandle(ref, () => mockVideo, []);
-  return null;
-});
 
 const JOHN_10 = {translationId: 'ylt', book: 43, chapter: 10};
 const RECORDING = sampleMp3(300).fill(7, 700_000, 700_050);
 const FOLDER = join(files.DocumentDirectoryPath, 'audio');
-const PATIENTLY = {timeout: 20_000};
 
 // The server makes its data folder under TMPDIR, where recordings can be added.
 const TMPDIR = join(files.DocumentDirectoryPath, 'server');
@@ -63,31 +53,13 @@ beforeAll(() =>
 
 afterEach(() => {
   jest.restoreAllMocks();
-  mockVideo.setSource.mockClear();
-  mockVideo.resume.mockClear();
   files.disk.freeSpace = 1e12;
   rmSync(FOLDER, {recursive: true, force: true});
 });
 
-let readers = 0;
-async function subscribe({dispatch}) {
-  const {data: session} = await axios.post(`${server.address}/auth/sign-up`, {
-    email: `listener${++readers}@example.org`,
-    password: 'green pastures, still waters',
-  });
-  const {data: entitlement} = await axios.post(
-    `${server.address}/billing/purchase`,
-    {productId: 'weekly'},
-    {headers: {authorization: `Bearer ${session.token}`}},
-  );
-  await dispatch(openSession(session));
-  dispatch(entitlementLoaded(entitlement));
-  return session;
-}
-
 const downloadsOf = (store) => selectAudioDownloads(store.getState());
 const stored = () => (existsSync(FOLDER) ? readdirSync(FOLDER) : []);
-const until = (check) => waitFor(check, PATIENTLY);
+const until = (check) => waitFor(check, PATIENCE);
 const untilSaved = (store) =>
   until(() => expect(downloadsOf(store).saved).toHaveProperty('ylt/43/10'));
 const untilProblem = (store, code) =>
@@ -143,12 +115,13 @@ test('cancelling deletes the partial file', async () => {
   expect(transfers).not.toHaveBeenCalled();
 });
 
-async function finishLoading(count) {
-  await until(() => expect(mockVideo.setSource).toHaveBeenCalledTimes(count));
-  await act(async () => mockVideo.props.onLoad({duration: 300}));
-  expect(mockVideo.resume).toHaveBeenCalledTimes(count);
-  return mockVideo.setSource.mock.lastCall[0];
+async function untilPlaying(count) {
+  await until(() => expect(video.loaded).toHaveLength(count));
+  await until(() => expect(video.view.isPlaying).toBe(true));
+  return video.loaded.at(-1);
 }
+
+const playToEnd = () => act(async () => video.view.advance(Infinity));
 
 test('plays the download, then streams the next chapter, then stops', async () => {
   let session;
@@ -159,27 +132,26 @@ test('plays the download, then streams the next chapter, then stops', async () =
       await untilSaved(store);
     },
   });
-  fireEvent.press(await screen.findByRole('button', {name: 'Play'}, PATIENTLY));
-  expect(await finishLoading(1)).toMatchObject({
+  fireEvent.press(await screen.findByRole('button', {name: 'Play'}, PATIENCE));
+  expect(await untilPlaying(1)).toMatchObject({
     uri: `file://${join(FOLDER, stored()[0])}`,
     metadata: {title: 'John 10'},
   });
 
   const lockScreen = (isPlaying) =>
-    act(async () => mockVideo.props.onPlaybackStateChanged({isPlaying}));
+    act(async () => video.view.setPaused(!isPlaying));
   await lockScreen(false);
   expect(screen.getByRole('button', {name: 'Play'})).toBeTruthy();
   await lockScreen(true);
   expect(screen.getByRole('button', {name: 'Pause'})).toBeTruthy();
 
-  await lockScreen(false);
-  await act(async () => mockVideo.props.onEnd());
-  expect(await finishLoading(2)).toMatchObject({
+  await playToEnd();
+  expect(await untilPlaying(2)).toMatchObject({
     uri: `${server.address}/media/audio/ylt/43/11`,
     headers: {Authorization: `Bearer ${session.token}`},
   });
 
-  await act(async () => mockVideo.props.onEnd());
-  await screen.findByRole('button', {name: 'Play'}, PATIENTLY);
-  expect(mockVideo.setSource).toHaveBeenCalledTimes(2);
+  await playToEnd();
+  await screen.findByRole('button', {name: 'Play'}, PATIENCE);
+  expect(video.loaded).toHaveLength(2);
 });

@@ -1,11 +1,10 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {renderApp, withServer} from '../support/app/renderApp';
+import {PATIENCE, renderApp, withServer} from '../support/app/renderApp';
 
 withServer();
 
-const PATIENCE = {timeout: 15_000};
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', {name}, PATIENCE));
 const tapVerse = async (verse) =>
@@ -16,7 +15,7 @@ const tapVerse = async (verse) =>
   );
 
 test('opens John 3 by role and name alone', async () => {
-  await renderApp('bible');
+  await renderApp('bible', {settings: {defaultTranslationId: 'kjv'}});
   await press(/choose a book and chapter/);
   await press('John');
   await press('3');

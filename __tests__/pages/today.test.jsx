@@ -11,16 +11,11 @@ import {Linking, NativeModules} from 'react-native';
 import {foregrounded} from '../../data/store/appStatus';
 import {AppError} from '../../logic/AppError';
 import {datesFrom, localDate} from '../../logic/daily/dates';
-import {renderApp, withServer} from '../support/app/renderApp';
-
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const files = require('../support/app/filesStandIn');
-  return {...files, pathForGroup: async () => files.DocumentDirectoryPath};
-});
+import {PATIENCE, renderApp, withServer} from '../support/app/renderApp';
+import {testIfBuilt} from '../support/app/testIfBuilt';
 
 const server = withServer();
 
-const PATIENCE = {timeout: 15_000};
 const notifier = NativeModules.NotifeeApiModule;
 
 const press = async (name, role = 'button') =>
@@ -84,28 +79,33 @@ test('a new time keeps the weekdays, and deleting leaves nothing pending', async
   await expectPending([]);
 });
 
-test("keeps a week's pictures, and gives the widgets two weeks of verses", async () => {
-  Image.prefetch.mockClear();
-  await renderApp('', {
-    settings: {uiLanguage: 'ko', defaultTranslationId: 'krv'},
-  });
-  const days = await waitFor(async () => {
-    const file = await readFile(
-      `${DocumentDirectoryPath}/widget-days.json`,
-      'utf8',
+testIfBuilt('bibles/krv.db')(
+  "keeps a week's pictures, and gives the widgets two weeks of verses",
+  async () => {
+    Image.prefetch.mockClear();
+    await renderApp('', {
+      settings: {uiLanguage: 'ko', defaultTranslationId: 'krv'},
+    });
+    const days = await waitFor(async () => {
+      const file = await readFile(
+        `${DocumentDirectoryPath}/widget-days.json`,
+        'utf8',
+      );
+      expect(JSON.parse(file)[0].reference).toMatch(/^[가-힣]/);
+      return JSON.parse(file);
+    }, PATIENCE);
+    expect(days.map(({date}) => date)).toEqual(
+      datesFrom(localDate(Date.now()), 15),
     );
-    expect(JSON.parse(file)[0].reference).toMatch(/^[가-힣]/);
-    return JSON.parse(file);
-  }, PATIENCE);
-  expect(days.map(({date}) => date)).toEqual(
-    datesFrom(localDate(Date.now()), 15),
-  );
-  expect(screen.getByTestId('todayPage.verse')).toHaveTextContent(days[0].text);
-  expect(days[0].link).toMatch(
-    /^biblereadingprayer:\/\/verse\/krv\/\d+\/\d+\?verse=\d/,
-  );
-  expect(Image.prefetch.mock.lastCall[0]).toHaveLength(8);
-});
+    expect(screen.getByTestId('todayPage.verse')).toHaveTextContent(
+      days[0].text,
+    );
+    expect(days[0].link).toMatch(
+      /^biblereadingprayer:\/\/verse\/krv\/\d+\/\d+\?verse=\d/,
+    );
+    expect(Image.prefetch.mock.lastCall[0]).toHaveLength(8);
+  },
+);
 
 test("a widget's link opens the verse and counts the day", async () => {
   await renderApp('verse/kjv/43/10?verse=11');
@@ -122,8 +122,10 @@ test('offline, a change of translation takes the words from its download', async
     selectInstalled,
   } = require('../../data/store/downloads');
   const {defaultTranslationChosen} = require('../../data/store/settings');
-  const {store} = await renderApp();
-  await screen.findByText(/\(BSB\)$/, {}, PATIENCE);
+  const {store} = await renderApp('', {
+    settings: {defaultTranslationId: 'asv'},
+  });
+  await screen.findByText(/\(ASV\)$/, {}, PATIENCE);
   act(() => store.dispatch(downloadAsked('kjv')));
   await waitFor(
     () => expect(selectInstalled(store.getState()).kjv).toBeTruthy(),

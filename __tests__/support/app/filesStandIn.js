@@ -19,10 +19,24 @@ export const removeFiles = () =>
 
 export const getFSInfo = async () => ({...disk});
 export const exists = async (path) => existsSync(path);
-export const mkdir = (path) => fs.mkdir(path, {recursive: true});
 export const readdir = (path) => fs.readdir(path);
 export const unlink = (path) => fs.rm(path, {recursive: true});
 export const {appendFile, readFile, stat, writeFile} = fs;
+
+/** The folders that iOS leaves out of its backups. */
+export const notBackedUp = new Set();
+
+export async function mkdir(path, {NSURLIsExcludedFromBackupKey} = {}) {
+  await fs.mkdir(path, {recursive: true});
+  if (NSURLIsExcludedFromBackupKey) {
+    notBackedUp.add(path);
+  }
+}
+
+export async function pathForGroup() {
+  await mkdir(DocumentDirectoryPath);
+  return DocumentDirectoryPath;
+}
 
 export async function moveFile(from, to) {
   if (existsSync(to)) {

@@ -1,11 +1,13 @@
 import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 
 import {act, render, screen} from '@testing-library/react-native';
-import {Linking, NativeModules} from 'react-native';
+import axios from 'axios';
+import {Linking} from 'react-native';
 
-import {createNotifyKitStandIn} from '../notifyKitStandIn';
+export const PATIENCE = {timeout: 20_000};
 
 const mockServer = {address: 'http://127.0.0.1:1'};
 jest.mock('../../../data/device/serverAddress', () => ({
@@ -13,7 +15,6 @@ jest.mock('../../../data/device/serverAddress', () => ({
     return mockServer.address;
   },
 }));
-NativeModules.NotifeeApiModule = createNotifyKitStandIn().native;
 
 export function serveFrom(address) {
   mockServer.address = address;
@@ -42,6 +43,29 @@ afterEach(() => stores.splice(0).forEach((store) => store.stop()));
 export async function startStore() {
   stores.push(await require('../../../data/store/createStore').createStore());
   return stores.at(-1);
+}
+
+/** Signs the store in as a new reader with a subscription. */
+export async function subscribe({dispatch}) {
+  const {
+    entitlementLoaded,
+    openSession,
+  } = require('../../../data/store/session');
+  const {data: session} = await axios.post(
+    `${mockServer.address}/auth/sign-up`,
+    {
+      email: `${randomUUID()}@example.org`,
+      password: 'green pastures, still waters',
+    },
+  );
+  const {data: entitlement} = await axios.post(
+    `${mockServer.address}/billing/purchase`,
+    {productId: 'weekly'},
+    {headers: {authorization: `Bearer ${session.token}`}},
+  );
+  await dispatch(openSession(session));
+  dispatch(entitlementLoaded(entitlement));
+  return session;
 }
 
 /** The whole app past onboarding, opened by a link to `path`. */

@@ -1,0 +1,94 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  PATIENCE,
+  renderApp,
+  subscribe,
+  withServer,
+} from '../support/app/renderApp';
+import {STACK_SCREENS, TAB_SCREENS} from '../../navigation/screens';
+import {VISITS} from '../support/app/screenVisits';
+import {testIfBuilt} from '../support/app/testIfBuilt';
+
+withServer();
+
+const settings = {defaultTranslationId: 'kjv'};
+// React Navigation's stack and react-native-modal still use it.
+const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+
+let complaints;
+beforeEach(() => {
+  complaints = [];
+  const complain = (...parts) => complaints.push(parts.join(' '));
+  jest.spyOn(console, 'error').mockImplementation(complain);
+  jest.spyOn(console, 'warn').mockImplementation(complain);
+});
+
+/** React Native throws at such text, but the browser and Jest draw it. */
+function textOutsideText(node, parent) {
+  if (typeof node === 'string') {
+    return parent.type === 'Text' ? [] : [node];
+  }
+  return (node.children ?? []).flatMap((child) => textOutsideText(child, node));
+}
+
+function expectSoundScreen() {
+  expect(textOutsideText({children: [screen.toJSON()].flat()})).toEqual([]);
+  expect(complaints.filter((text) => !LIBRARY_WARNING.test(text))).toEqual([]);
+}
+
+const shown = (words) => screen.findAllByText(words, {}, PATIENCE);
+
+test('every screen has a visit', () => {
+  const names = [...TAB_SCREENS, ...STACK_SCREENS].map(({name}) => name);
+  expect(Object.keys(VISITS).sort()).toEqual(names.sort());
+});
+
+test.each(Object.entries(VISITS))('%s', async (_name, visit) => {
+  const {holds, isGuest, once, path, prepare, shows} = visit;
+  await renderApp(path, {
+    settings,
+    async prepare(store) {
+      if (!isGuest) {
+        await subscribe(store);
+      }
+      await prepare?.(store);
+    },
+  });
+  await once?.();
+  await (holds ? screen.findByDisplayValue(holds, {}, PATIENCE) : shown(shows));
+  expectSoundScreen();
+});
+
+testIfBuilt('study/commentary.db', 'study/words.db')(
+  'Study shows the commentary and the Greek',
+  async () => {
+    await renderApp('study-bible/kjv/43/10', {settings, prepare: subscribe});
+    await shown(/Matthew Henry · in English/);
+    expectSoundScreen();
+    fireEvent.press(screen.getByText('Greek'));
+    const [word] = await screen.findAllByTestId('studyPage.word');
+    expect(word).toHaveTextContent(/\p{Script=Greek}/u);
+    fireEvent.press(word);
+    await shown(/Dictionary form/);
+    expectSoundScreen();
+  },
+);
+
+test('the first start leads to Today', async () => {
+  await renderApp('', {settings: {...settings, onboarded: false}});
+  for (const label of ['Continue', 'Continue', 'Continue as guest']) {
+    fireEvent.press((await shown(label))[0]);
+  }
+  await shown(VISITS.Today.shows);
+  expectSoundScreen();
+});
+
+test.each([
+  ['a page above the tabs keeps', 'about', 1],
+  ['a tab leaves it to the tab bar to keep', 'more', 0],
+])('%s clear of the home bar', async (_name, path, count) => {
+  await renderApp(path, {settings});
+  await shown('About');
+  expect(screen.queryAllByTestId('homeBarRoom')).toHaveLength(count);
+});
