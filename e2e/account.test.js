@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {json} from 'node:stream/consumers';
 import {test} from 'node:test';
 
+import {serverWithMail} from '../__tests__/support/mailServer.js';
 import {PASSWORD, serverFor} from '../__tests__/support/testServer.js';
 import {issueResetCode} from '../server/accounts/resetCodes.js';
 import {createChurch} from '../server/church/churches.js';
@@ -125,6 +126,33 @@ test('a reader changes the password, exports and signs out', async (t) => {
     .click();
   await phone.press('More', 'tab');
   await phone.sees('Sign in or create an account');
+});
+
+test('a mailed code resets a password, and the address is typed once', async (t) => {
+  const {server, mailbox} = await serverWithMail(t);
+  const {email} = await server.signUp();
+  const phone = await openPhone(app.browser, await server.listen(), {
+    path: '/sign-in',
+  });
+  t.after(() => phone.context.close());
+  await fill(phone, 'E-mail', email);
+  await phone.press('Forgot your password?');
+  await phone.press('Back to sign-in');
+  await phone.press('Forgot your password?');
+
+  mailbox.refuses = true;
+  await phone.press('Send a code');
+  await phone.sees(phone.t('errors.mail_failed'));
+  mailbox.refuses = false;
+  await phone.press('Send a code');
+  await phone.sees(phone.t('resetForm.steps.mailed'));
+  const [{code, to}] = mailbox.mails;
+  assert.deepEqual(to, [email]);
+  await fill(phone, 'Reset code', code.toLowerCase());
+  await fill(phone, 'New password', NEW_PASSWORD);
+  await phone.press('Set password and sign in');
+  await phone.press('More', 'tab');
+  await phone.sees(email);
 });
 
 test("with no mail, the operator's code resets a password", async (t) => {

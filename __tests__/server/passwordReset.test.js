@@ -1,46 +1,12 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
-import {text} from 'node:stream/consumers';
 import {test} from 'node:test';
 
-import {SMTPServer} from 'smtp-server';
-
 import {LOCALES} from '../../logic/localization/locales.js';
+import {serverWithMail} from '../support/mailServer.js';
 import {PASSWORD, serverFor} from '../support/testServer.js';
 
 const NEW_PASSWORD = 'a lamp unto my feet';
 const now = '2026-06-01T12:00Z';
-
-function readMail(raw, {rcptTo}) {
-  const [head, ...parts] = raw.split('\r\n\r\n');
-  const encoded = parts.join('\n\n');
-  const body = /Encoding: base64/.test(head)
-    ? Buffer.from(encoded, 'base64').toString()
-    : encoded;
-  const [code] = /^[A-Z2-9]{8}$/m.exec(body);
-  return {to: rcptTo.map(({address}) => address), body, code};
-}
-
-async function serverWithMail(t) {
-  const mailbox = {mails: [], refuses: false};
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    allowInsecureAuth: true,
-    onAuth: ({username, password}, session, done) =>
-      done(null, password === 'p@ss' ? {user: username} : {}),
-    onRcptTo: (address, session, done) =>
-      done(mailbox.refuses ? new Error('Mailbox full') : null),
-    async onData(stream, {envelope}, done) {
-      mailbox.mails.push(readMail(await text(stream), envelope));
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => smtp.close());
-  const SMTP_URL = `smtp://app:p%40ss@127.0.0.1:${smtp.server.address().port}`;
-  return {server: await serverFor(t, {now, env: {SMTP_URL}}), mailbox};
-}
 
 const request = (server, email, language) =>
   server.post('/auth/reset/request', {email, language});
@@ -49,7 +15,7 @@ const confirm = (server, email, code) =>
   server.post('/auth/reset/confirm', {email, code, password: NEW_PASSWORD});
 
 test('a mailed code sets a new password once, and ends old sessions', async (t) => {
-  const {server, mailbox} = await serverWithMail(t);
+  const {server, mailbox} = await serverWithMail(t, now);
   const [reader, other] = [await server.signUp(), await server.signUp()];
   const {email} = reader;
   assert.equal((await request(server, email.toUpperCase())).status, 204);
@@ -68,7 +34,7 @@ test('a mailed code sets a new password once, and ends old sessions', async (t) 
 });
 
 test('each locale has its own letter, and a stranger gets none', async (t) => {
-  const {server, mailbox} = await serverWithMail(t);
+  const {server, mailbox} = await serverWithMail(t, now);
   assert.equal((await request(server, 'nobody@example.org')).status, 204);
   await Promise.all(
     LOCALES.map(async (locale) =>
@@ -80,7 +46,7 @@ test('each locale has its own letter, and a stranger gets none', async (t) => {
 });
 
 test('a code expires, and guesses at it are limited', async (t) => {
-  const {server, mailbox} = await serverWithMail(t);
+  const {server, mailbox} = await serverWithMail(t, now);
   const {email} = await server.signUp();
   await request(server, email);
   const [{code}] = mailbox.mails;
@@ -93,7 +59,7 @@ test('a code expires, and guesses at it are limited', async (t) => {
 });
 
 test('an address gets five mails a day, and a failed one is not counted', async (t) => {
-  const {server, mailbox} = await serverWithMail(t);
+  const {server, mailbox} = await serverWithMail(t, now);
   const {email} = await server.signUp();
   mailbox.refuses = true;
   assert.equal((await request(server, email)).body.code, 'mail_failed');
