@@ -3,10 +3,18 @@ import {test} from 'node:test';
 
 import {LOCALES} from '../logic/localization/locales.js';
 import {appUnderTest} from './support/app.js';
+import {WALKS, walk} from './support/tour.js';
 
 const WIDTH = 320;
 
-const app = appUnderTest();
+const app = appUnderTest({env: {BILLING: 'local', NARRATION: 'off'}});
+
+const NARROW = {viewport: {width: WIDTH, height: 568}};
+
+async function doubleText({context, page}) {
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+}
 
 /** The shown texts that reach past either side of the screen. */
 const clippedTexts = ({page}) =>
@@ -32,10 +40,9 @@ for (const uiLanguage of LOCALES) {
       uiLanguage,
       path: '/more',
       user: await app.server.signUp(),
-      viewport: {width: WIDTH, height: 568},
+      ...NARROW,
     });
-    const devtools = await phone.context.newCDPSession(phone.page);
-    await devtools.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+    await doubleText(phone);
 
     await phone.page.goto('/bible');
     const title = phone.byId('readerPage.title');
@@ -55,5 +62,25 @@ for (const uiLanguage of LOCALES) {
       await phone.byId('consent').waitFor({state: 'detached'});
     }
     await phone.byId('answerPage').waitFor();
+  });
+}
+
+// Filipino has the longest words.
+for (const [person, {options, stops}] of Object.entries(WALKS)) {
+  test(`200% text on every screen of a ${person}'s walk, in tl`, async (t) => {
+    const phone = await app.open(t, {
+      ...(await options(app.server)),
+      ...NARROW,
+      locale: 'fil-PH',
+      uiLanguage: 'tl',
+    });
+    await doubleText(phone);
+    await phone.page.reload();
+    const clipped = [];
+    await walk(phone, stops, async (stop) => {
+      const texts = await clippedTexts(phone);
+      clipped.push(...texts.map((text) => `${stop}: ${text}`));
+    });
+    assert.deepEqual(clipped, []);
   });
 }

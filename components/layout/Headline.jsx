@@ -3,7 +3,7 @@ import {Text, useTheme} from 'react-native-paper';
 import {FONT_SCALE} from '../../styles/fontScale';
 
 // Large type grows less than body text, or one word would outgrow the screen.
-const LARGEST_SIZE = 30;
+const LARGEST_SIZE = 34;
 const LINE_HEIGHT = 1.27;
 
 /** A heading for a bar, a sheet or a page. */

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple, useTheme} from 'react-native-paper';
 
 import {SPACING} from '../../styles/metrics';
+import useIsCramped from '../hooks/useIsCramped';
 import Caption from '../text/Caption';
 import Glyph from '../text/Glyph';
 
@@ -23,9 +24,12 @@ export default function ListRow(props) {
     ...rest
   } = props;
   const {colors} = useTheme();
-  const chevron = onPress && !action && <Glyph name="chevron-right" />;
+  const isCramped = useIsCramped();
+  const chevron = onPress && !action && !isCramped && (
+    <Glyph name="chevron-right" />
+  );
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, isCramped && styles.cramped]}>
       {icon && <Glyph color={color} name={icon} />}
       <View style={styles.texts}>
         <Text
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING * 1.5,
     paddingVertical: SPACING * 0.8,
   },
+  cramped: {gap: SPACING, paddingHorizontal: SPACING},
   row: {
     alignItems: 'center',
     borderTopWidth: 1,

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: SPACING * 1.5,
-    paddingHorizontal: SPACING * 2,
+    paddingHorizontal: SPACING,
     paddingVertical: SPACING * 4,
   },
 });

@@ -36,7 +36,7 @@ export default function EntryList() {
   const {isFiltered} = journal;
   // An empty journal has nothing to search.
   const hasFilters =
-    Boolean(kind || query || isFiltered) || entries?.length !== 0;
+    Boolean(kind || query || isFiltered) || entries?.length > 0;
 
   const dayOf = (entry) =>
     entry && localMoment(entry.createdAt, locale).format('LL');

@@ -22,12 +22,13 @@ export default function TodayPage() {
   const today = useToday();
   const streakHidden = useSelector(selectStreakHidden);
   const {t, locale} = useStrings();
+  const date = localMoment(today, locale).format(t(`${pageId}.dateFormat`));
   // The verse is drawn first, and what lies below it a moment later.
   const isSettled = useDeferredValue(true, false);
   return (
     <Page testID={pageId}>
       <Text style={styles.date} testID={`${pageId}.date`} variant="titleMedium">
-        {localMoment(today, locale).format(t(`${pageId}.dateFormat`))}
+        {date[0].toUpperCase() + date.slice(1)}
       </Text>
       <DayOrWait date={today}>
         {(day) => (

@@ -7,6 +7,7 @@ import {fetchOpenedPrayers} from '../../api/prayers';
 import {selectIsPaid, userLeft} from '../session';
 import {fetchItem, selectKept} from './library';
 
+const PATIENCE_MS = 1500;
 const NONE = [];
 const initialState = {date: '', ids: NONE};
 
@@ -36,6 +37,17 @@ export const learnOpens = (date, signal) => async (dispatch) => {
 
 const isOutage = ({code, status}) => code === 'offline' || status >= 500;
 
+/** The server's word if it comes soon. A late request is still counted there. */
+const orKept = (fetching, kept) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, PATIENCE_MS, kept);
+    fetching
+      .then(resolve, (error) =>
+        isOutage(error) ? resolve(kept) : reject(error),
+      )
+      .finally(() => clearTimeout(timer));
+  });
+
 /** Fetches a written prayer, and counts it for a reader without the paid tier. */
 export const openPrayer = (item, date) => async (dispatch, getState) => {
   const isCounted = !selectIsPaid(getState());
@@ -48,12 +60,8 @@ export const openPrayer = (item, date) => async (dispatch, getState) => {
     throw new AppError('daily_limit');
   }
   const kept = selectKept(getState(), item);
-  const prayer = await dispatch(fetchItem(item)).catch((error) => {
-    if (kept?.freeTier && isOutage(error)) {
-      return kept;
-    }
-    throw error;
-  });
+  const fetching = dispatch(fetchItem(item));
+  const prayer = await (kept?.freeTier ? orKept(fetching, kept) : fetching);
   if (isCounted && prayer.freeTier) {
     dispatch(opensCounted({date, ids: [item.id]}));
   }
