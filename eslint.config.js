@@ -2,6 +2,8 @@ import reactNativeConfig from '@react-native/eslint-config/flat';
 import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 import globals from 'globals';
 
+import {LACKED_MEMBERS, LACKED_METHODS} from './scripts/hermesGaps.js';
+
 const APP_FOLDERS = ['navigation', 'pages', 'components', 'data', 'styles'];
 const NODE_FOLDERS = ['server', 'content', 'scripts', 'bench', 'e2e'];
 const ALL_FOLDERS = [
@@ -51,23 +53,13 @@ const lackedByHermes = (entries) => [
   ...entries.map((entry) => ({...entry, message: NOT_ON_HERMES})),
 ];
 
-// Jest and Chromium have all of these, so no test would notice their use.
 const hermesRules = {
   'no-restricted-globals': lackedByHermes([{name: 'crypto'}]),
   'no-restricted-properties': lackedByHermes([
-    {property: 'toSorted'},
-    {object: 'Object', property: 'groupBy'},
-    {object: 'Map', property: 'groupBy'},
-    {object: 'Array', property: 'fromAsync'},
-    {object: 'globalThis', property: 'crypto'},
-    ...[
-      'DisplayNames',
-      'ListFormat',
-      'Locale',
-      'PluralRules',
-      'RelativeTimeFormat',
-      'Segmenter',
-    ].map((property) => ({object: 'Intl', property})),
+    ...LACKED_METHODS.map((property) => ({property})),
+    ...Object.entries(LACKED_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({object, property})),
+    ),
   ]),
   'no-restricted-syntax': lackedByHermes([
     {selector: 'Literal[regex.flags=/v/]'},

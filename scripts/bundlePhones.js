@@ -1,8 +1,11 @@
 // Does what a release build does to the JavaScript, without Xcode or Gradle:
-// Metro, then hermesc, then codegen. Arguments are passed on to Metro.
+// Metro, then hermesc, then codegen. It also fails if a bundle uses what Hermes
+// lacks. Arguments are passed on to Metro.
 import {spawnSync} from 'node:child_process';
-import {mkdirSync, rmSync, statSync} from 'node:fs';
+import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
+
+import {findHermesGaps} from './findHermesGaps.js';
 
 const MAX_BYTECODE_MB = 8;
 // These bundles are never installed, so a reserved name will do.
@@ -34,6 +37,17 @@ function run(step, command, args) {
 const reactNative = (step, args) =>
   run(step, process.execPath, [installed('react-native', 'cli.js'), ...args]);
 
+function refuseGaps(script) {
+  const gaps = findHermesGaps(
+    readFileSync(script, 'utf8'),
+    JSON.parse(readFileSync(`${script}.map`, 'utf8')),
+  );
+  if (gaps.length > 0) {
+    console.error(`Phones lack what these files use:\n${gaps.join('\n')}`);
+    process.exit(1);
+  }
+}
+
 /** Bundles and compiles one platform, and returns its bytecode's size in MB. */
 function compile(platform) {
   const folder = path.join(output, platform);
@@ -48,9 +62,11 @@ function compile(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
     `--assets-dest=${folder}`,
     ...process.argv.slice(2),
   ]);
+  refuseGaps(script);
   run(
     `Compiling for ${platform}`,
     installed('hermes-compiler', 'hermesc', HERMESC[process.platform]),
