@@ -8,6 +8,7 @@ import {createBuiltContent} from './content/builtContent.js';
 import {openDatabase} from './database/openDatabase.js';
 import {guardRoutes} from './http/access.js';
 import {acceptJsonBodies, MAX_BODY_BYTES} from './http/bodies.js';
+import {handleClientError} from './http/clientErrors.js';
 import {handleError} from './http/errorHandler.js';
 import {enableFiles, serveWebApp} from './http/files.js';
 import {loggerOptions} from './http/logging.js';
@@ -66,6 +67,7 @@ export async function buildServer(
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     // Requests that are already on a connection are answered during shutdown.
     return503OnClosing: false,
   });

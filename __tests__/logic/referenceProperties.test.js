@@ -123,3 +123,31 @@ test('any text gives an answer, with citations in order and inside it', () => {
     assert.ok(reached <= text.length);
   });
 });
+
+const toFullWidth = (text) =>
+  text.replace(/[!-~]/g, (one) =>
+    String.fromCharCode(one.charCodeAt(0) + 0xfee0),
+  );
+
+const SLIPS = [
+  (text) => text.toUpperCase(),
+  (text) => text.toLowerCase(),
+  (text) => text.normalize('NFD'),
+  (text) => ` ${text.replaceAll(' ', '  ')}\t`,
+  (text) => text.replaceAll(' ', '\u00a0'),
+  (text) => text.replace(/-(?=\d)/, '–'),
+  (text) => text.replace(/ (?=\d)/, ''),
+  toFullWidth,
+];
+
+test('case, width, spacing and dashes change no reference', () => {
+  holds(anyRange, anyLocale, fc.subarray(SLIPS), (range, locale, slips) => {
+    const clean = formatReference([range], locale);
+    const typed = slips.reduce((text, slip) => slip(text), clean);
+    assert.deepEqual(
+      parseReference(typed, {locales: [locale]})?.ranges,
+      [range],
+      typed,
+    );
+  });
+});

@@ -156,3 +156,42 @@ test('any text can be indexed and searched for, and marks stay inside it', async
     {seed: 2027, numRuns: 400},
   );
 });
+
+test('a search finds the verses that a plain scan finds, however it is typed', async () => {
+  const word = fc.string({
+    unit: fc.constantFrom(...'aot'),
+    minLength: 1,
+    maxLength: 4,
+  });
+  const words = (maxLength) => fc.array(word, {minLength: 1, maxLength});
+  const verses = fc.array(words(8), {minLength: 1, maxLength: 8});
+  const typing = fc.constantFrom(
+    (text) => text,
+    (text) => ` ${text.toUpperCase().replaceAll(' ', ',  ')}?`,
+    (text) => text.replaceAll('o', 'o\u0301').replaceAll('a', 'ａ'),
+  );
+  const starts = (wanted) => (printed) =>
+    wanted.length < 3 ? printed === wanted : printed.startsWith(wanted);
+
+  async function agrees(texts, wanted, type) {
+    const bible = bibleOf(
+      'bsb',
+      texts.map((text) => text.join(' ')),
+    );
+    const scan = (holds) =>
+      texts.flatMap((text, at) => (holds(text) ? at + 1 : []));
+    const query = wanted.join(' ');
+    assert.deepEqual(
+      (await bible.books(type(query))).sort(),
+      scan((text) => wanted.every((one) => text.some(starts(one)))),
+    );
+    assert.deepEqual(
+      await bible.books(`"${type(query)}"`),
+      scan((text) => ` ${text.join(' ')} `.includes(` ${query} `)),
+    );
+  }
+  await fc.assert(fc.asyncProperty(verses, words(2), typing, agrees), {
+    seed: 2027,
+    numRuns: 300,
+  });
+});

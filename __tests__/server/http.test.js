@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {test} from 'node:test';
 
 import {languageQuerySchema} from '../../logic/api/common.js';
@@ -55,6 +57,26 @@ test('a bad body gets a code that names its fault', async (t) => {
     const reply = await server.post('/auth/sign-in', body, headers);
     assert.deepEqual([reply.status, reply.body.code], [status, code]);
     assert.ok(reply.body.message);
+  }
+});
+
+test('a large body of tiny values is refused before it is parsed', async (t) => {
+  const reader = await (await serverFor(t)).signUp();
+  const unclosed = `{"journal": [${'{},'.repeat(150_000)}`;
+  const {status, body} = await reader.post('/sync', unclosed, JSON_TYPE);
+  assert.deepEqual([status, body.code], [413, 'body_too_large']);
+});
+
+test('what Node itself refuses also gets a code and a message', async (t) => {
+  const {port} = new URL(await (await serverFor(t)).listen());
+  for (const [query, reply] of [
+    ['牧者', /400 [^]*"code":"invalid_request","message":"Percent-encode/],
+    ['a'.repeat(17_000), /431 [^]*"code":"headers_too_large"/],
+  ]) {
+    const socket = connect(port, '127.0.0.1');
+    socket.write(`GET /bibles/cuvs/search?q=${query} HTTP/1.1\r\n\r\n`);
+    assert.match(String(await once(socket, 'data')), reply);
+    socket.destroy();
   }
 });
 

@@ -60,6 +60,12 @@ test('anything else gives null or an object of the right shape', () =>
     runs,
   ));
 
+test('a reply that is too long or too deep is not read', () => {
+  const deep = '['.repeat(25_000) + ']'.repeat(25_000);
+  assert.equal(readReply(`{"text": ${deep}}`, schema), null);
+  assert.equal(readReply(`{"text": "${'a'.repeat(60_000)}"}`, schema), null);
+});
+
 test('a draft in unfinished thinking is no reply', () => {
   assert.equal(readReply('<think>{"text": "draft"}', schema), null);
 });

@@ -15,14 +15,24 @@ const EMAIL = new RegExp(
   'u',
 );
 
+const INVALID_EMAIL = rule(
+  'invalid_email',
+  'Enter an e-mail address such as name@example.org.',
+);
+
 export const emailSchema = z
   .string()
+  // Normalising takes quadratic time over a pile of accents.
+  .refine((typed) => typed.length <= 4 * MAX_EMAIL_LENGTH, {
+    ...INVALID_EMAIL,
+    abort: true,
+  })
   .normalize('NFKC')
   .trim()
   .toLowerCase()
   .refine(
     (email) => email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email),
-    rule('invalid_email', 'Enter an e-mail address such as name@example.org.'),
+    INVALID_EMAIL,
   );
 
 const passwordSchema = z

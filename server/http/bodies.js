@@ -3,11 +3,15 @@ import {ApiError} from '../errors.js';
 /** A route that needs more sets its own `bodyLimit`. */
 export const MAX_BODY_BYTES = 64 * 1024;
 export const MAX_NESTING = 16;
+// About twice what the largest sync holds.
+const MAX_VALUES = 200_000;
 
-function nestsTooDeeply(json) {
+/** Why a body would cost too much to parse, or null. */
+function refusalOf(json) {
   let depth = 0;
+  let values = 0;
   let inString = false;
-  for (let index = 0; index < json.length && depth <= MAX_NESTING; index++) {
+  for (let index = 0; index < json.length; index++) {
     const character = json[index];
     if (character === '"') {
       inString = !inString;
@@ -15,11 +19,22 @@ function nestsTooDeeply(json) {
       index += character === '\\' ? 1 : 0;
     } else if (character === '{' || character === '[') {
       depth++;
+      values++;
+    } else if (character === ',') {
+      values++;
     } else if (character === '}' || character === ']') {
       depth--;
     }
+    if (depth > MAX_NESTING) {
+      const message = `JSON may nest at most ${MAX_NESTING} levels deep.`;
+      return new ApiError(400, 'body_too_deep', message);
+    }
+    if (values > MAX_VALUES) {
+      const message = `JSON may hold at most ${MAX_VALUES} values.`;
+      return new ApiError(413, 'body_too_large', message);
+    }
   }
-  return depth > MAX_NESTING;
+  return null;
 }
 
 /** Bodies are JSON or empty; clients label an empty one in many ways. */
@@ -35,9 +50,9 @@ export function acceptJsonBodies(app) {
 
   app.removeAllContentTypeParsers();
   accept('application/json', (request, body, done) => {
-    if (nestsTooDeeply(body)) {
-      const message = `JSON may nest at most ${MAX_NESTING} levels deep.`;
-      done(new ApiError(400, 'body_too_deep', message));
+    const refusal = refusalOf(body);
+    if (refusal) {
+      done(refusal);
     } else {
       parseJson(request, body, done);
     }
