@@ -1,6 +1,6 @@
+import Icon from '@react-native-vector-icons/material-design-icons';
 import {memo} from 'react';
 import {Text, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 import {shallowEqual} from 'react-redux';
 
 import {inlineControl} from '../../../components/text/inlineControl';
@@ -24,13 +24,15 @@ function verseNumber(verse, look, page) {
       style={page.styles.number}
       testID={`readerPage.number.${verse}`}>
       {signs.filter(Boolean).map((sign) => (
-        <Text aria-hidden key={sign}>
-          <Icon
-            color={page.colors.link}
-            size={page.styles.signSize}
-            source={sign}
-          />
-        </Text>
+        // Paper's icon has a line height, which iOS gives the whole paragraph.
+        <Icon
+          allowFontScaling
+          aria-hidden
+          color={page.colors.link}
+          key={sign}
+          name={sign}
+          size={page.styles.signSize}
+        />
       ))}
       {number + NO_BREAK_SPACE}
     </Text>
