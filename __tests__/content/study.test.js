@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openChapterFile, studyFile} from '../../content/study/chapterFile.js';
 import {splitAtCitations} from '../../content/study/commentary/citations.js';
+import {studyEnglish} from '../../content/study/quiz/english.js';
+import {SCRIPTS} from '../../content/study/quiz/scripts.js';
 import {transliterateGreek} from '../../content/study/words/greek.js';
 import {tagOf} from '../../content/study/words/tags.js';
 import {QUIZ_GAP} from '../../logic/api/study.js';
@@ -61,6 +63,27 @@ test('gives no grammar where two tags could be the word’s', () => {
   }));
   const tag = tagOf({text: 'τὸ', morph: '', position: 1}, [tags]);
   assert.deepEqual(tag, {letters: 'το', lemma: 'ὁ'});
+});
+
+test('offers as a wrong option only what is seen in the same company', () => {
+  const verses = [
+    'They served him with all their heart.',
+    'Watch with all your eye.',
+    'She came with the jar on her neck.',
+    'He struck with his hand.',
+  ].map((text, start) => ({text, kjv: {start}}));
+  const {uses, rivalsOf} = studyEnglish(verses);
+  const rivals = rivalsOf(uses.get(0)[0]).map(({term}) => term.word);
+  assert.deepEqual(rivals, ['eye']);
+});
+
+test('a Chinese gap is a whole word', () => {
+  const {find, isWhole} = SCRIPTS.hans;
+  const canLeaveOut = (text, word) => isWhole(text, word, find(text, word)[0]);
+  assert.ok(canLeaveOut('亚利伊勒是大卫安营的城。', '城'));
+  assert.ok(canLeaveOut('耶和华对摩西说', '摩西'));
+  assert.ok(!canLeaveOut('这水流向盐海，', '海'));
+  assert.ok(!canLeaveOut('他们来到耶路撒冷。', '撒冷'));
 });
 
 test(

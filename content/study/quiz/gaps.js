@@ -11,10 +11,14 @@ const PUBLISHED_TRIED = 30;
 const VERSE_CLEARANCE = 1;
 const PUBLISHED_CLEARANCE = 5;
 
-/** Where the entry's word stands in a sentence that has it just once. */
-function onlyPlace(sentence, {text, folded}, script) {
+/**
+ * Where the entry's word stands in a sentence that has it just once, and not
+ * within a longer word, as 亚伯 (Abel) is within 亚伯拉罕 (Abraham).
+ */
+function onlyPlace(sentence, {text, folded, longerWords}, script) {
   const lowered = sentence.toLowerCase();
   return (
+    !longerWords.some((word) => sentence.includes(word)) &&
     lowered.indexOf(folded) === lowered.lastIndexOf(folded) &&
     script.find(sentence, text)[0]
   );

@@ -123,5 +123,11 @@ export function buildLexicon(verses, english, script) {
       lexicon.set(term, entry);
     }
   });
+  const words = [...lexicon.values()].map(({text}) => text);
+  for (const entry of lexicon.values()) {
+    entry.longerWords = words.filter(
+      (word) => word !== entry.text && word.includes(entry.text),
+    );
+  }
   return lexicon;
 }
