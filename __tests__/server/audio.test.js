@@ -125,6 +125,17 @@ test('narrates a chapter once, until it is recorded', needsVoice, async (t) => {
   assert.equal((await describe('bsb')).synthetic, false);
 });
 
+test(
+  'joins the parts of a long chapter into one whole',
+  needsVoice,
+  async (t) => {
+    const subscriber = await (await serverFor(t)).signUp({paid: true});
+    const {durationSec} = (await subscriber.get('/audio/bsb/19/119')).body;
+    // It has about 2,200 words, and each of its four parts lasts three minutes.
+    assert.ok(durationSec > 680 && durationSec < 860, `${durationSec} s`);
+  },
+);
+
 test('refuses more narration than it can queue', needsVoice, async (t) => {
   const server = await serverFor(t);
   const subscriber = await server.signUp({paid: true});

@@ -18,6 +18,8 @@ function placed(path, locale = 'en') {
 }
 
 const PLACED = [
+  ['John 3 64kbps', 'JHN 3'],
+  ['John/43/03', 'JHN 3'],
   ['06_Joshua_01', 'JOS 1'],
   ['19_Psalm_001', 'PSA 1'],
   ['25_Lam1', 'LAM 1'],
@@ -54,6 +56,8 @@ const REFUSED = [
   ['01 John 01', /could be John or 1 John/],
   ['John/1 John 1', /could be John or 1 John/],
   ['Ruth 1 Esther 2', /could be Ruth or Esther/],
+  ['John/2/03', /could be Exodus or John/],
+  ['Psalm 119 part 2', /more than one number/],
   ['Genesis 01-05', /more than one number/],
   ['Genesis', /no chapter of Genesis/],
   ['John 22', /John has no chapter 22/],

@@ -25,7 +25,12 @@ test('a code works however it is typed, and takes one seat', async (t) => {
   const server = await serverFor(t, {now});
   const {view} = await addChurch(server, {code: 'ABCD2345', seatLimit: 1});
   const reader = await server.signUp();
-  for (const typed of ['abcd-2345', ' ABCD 2345\n', 'ａｂｃｄ–2345']) {
+  for (const typed of [
+    'abcd-2345',
+    ' ABCD 2345\n',
+    'ａｂｃｄ–2345',
+    '“ABCD.2345”.',
+  ]) {
     assert.deepEqual((await join(reader, typed)).body, {
       source: 'church',
       expiresAt: '2026-12-31T23:59:59.999Z',
@@ -158,8 +163,9 @@ test('the operator creates, renews and hands over a church', async (t) => {
   assert.deepEqual([noAccount.status, noDate.status], [1, 1]);
 
   const [, code] = /\n([2-9A-HJKMNP-Z]{8})\n$/.exec(created.stdout);
+  assert.match(created.stderr, /2026-05-31 has passed/);
   assert.equal((await join(reader, code)).body.code, 'church_lapsed');
-  await server.run('church', 'renew', code, '--until', '2027-05-31');
+  await server.run('church', 'renew', code, '--until', ' 2027-05-31 ');
   assert.equal((await join(reader, code)).status, 200);
 
   const [list] = await Promise.all([

@@ -6,10 +6,10 @@ export const CODE_LENGTH = 8;
 // Normalising takes quadratic time over a pile of accents.
 const MAX_TYPED_LENGTH = 200;
 
-/** A church or reset code as stored, whatever its case, spaces and dashes. */
+/** A church or reset code as stored, whatever its case, spaces and punctuation. */
 export const normalizeCode = (typed) =>
   typed
     .slice(0, MAX_TYPED_LENGTH)
     .normalize('NFKC')
-    .replace(/[\s\p{Pd}\p{Cf}\u2212]/gu, '')
+    .replace(/[\s\p{P}\p{Cf}\u2212\u30fc]/gu, '')
     .toUpperCase();

@@ -14,6 +14,9 @@ const LARGEST_VERSE = 176;
 // Faith Comes By Hearing puts the chapter first: B04___03_John_____ENGWEBN2DA.
 const CHAPTER_FIRST = /^[AB]\d\d_+(\d+)_+(\d?[^_]+)_.*$/i;
 const BOOK_AND_CHAPTER = /(?<!\d)(\d\d)(\d\d\d)(?!\d)/;
+const BIT_RATE = /(?<!\d)\d\d+ ?k(?:bps|bit|b|hz)?(?![a-z])/gi;
+// Without the word, "Psalm 119 part 2" has two numbers and is refused.
+const PART_WORD = /(?<=\d[^a-z]*)(?:parte?|pt)(?=[^a-z]*\d)/i;
 const NEW_TESTAMENT = /(?<![a-z])(nt|(new|nuevo|novo)[^a-z]*testament)/i;
 
 const wordsOf = (text) => lex(text).filter(({type}) => type !== 'mark');
@@ -43,19 +46,25 @@ function readingsOf(name, locale) {
   return [...read(spelled), ...read(unpadded(spelled))];
 }
 
-/** The books that the nearest folder with a book's name or number could hold. */
+const isNumber = (folder) => /^\d\d?$/.test(folder);
+
+/**
+ * The books that the nearest folder with a book's name could hold, and the one
+ * numbered below it: in "John/2", the 2 may be Exodus or a second disc.
+ */
 function booksOfFolders(folders, locale) {
+  const books = [];
   for (const folder of [...folders].reverse()) {
-    const books = /^\d\d?$/.test(folder)
-      ? [Number(folder)]
-      : readingsOf(folder, locale)
-          .filter(({isClear}) => isClear)
-          .map(({book}) => book);
-    if (books.length > 0) {
-      return [...new Set(books)];
+    if (isNumber(folder)) {
+      books[0] ??= Number(folder);
+      continue;
+    }
+    const named = readingsOf(folder, locale).filter(({isClear}) => isClear);
+    if (named.length > 0) {
+      return [...new Set([...books, ...named.map(({book}) => book)])];
     }
   }
-  return [];
+  return books;
 }
 
 function readNumbersAlone(stem, folderBooks) {
@@ -96,7 +105,8 @@ const couldBe = (books) => ({
  * folders above it: `{book, chapter}`, or `{problem}` saying why not. `key` is
  * the book's name as the file spells it.
  */
-export function placeFile(folders, stem, locale) {
+export function placeFile(folders, name, locale) {
+  const stem = name.replace(BIT_RATE, '').replace(PART_WORD, ' ');
   const folderBooks = booksOfFolders(folders, locale);
   const named = readingsOf(stem.replace(CHAPTER_FIRST, '$2 $1'), locale);
   const readings =

@@ -2,6 +2,7 @@ import {InvalidArgumentError} from 'commander';
 import {z} from 'zod';
 
 import {normalizeCode} from '../../logic/access/codes.js';
+import {churchEntitlement, isEntitled} from '../../logic/access/entitlement.js';
 import {requireUser} from '../accounts/users.js';
 import {OperatorError} from '../errors.js';
 import {
@@ -14,7 +15,7 @@ import {
 } from './churches.js';
 
 const parsedBy = (schema, advice) => (value) => {
-  const {data, error} = schema.safeParse(value);
+  const {data, error} = schema.safeParse(value.trim().replace(/\s+/g, ' '));
   if (error) {
     throw new InvalidArgumentError(advice);
   }
@@ -24,7 +25,7 @@ const parsedBy = (schema, advice) => (value) => {
 const NAME = [
   '--name <name>',
   'the name that members see',
-  parsedBy(z.string().trim().min(1).max(120), 'Use 1 to 120 characters.'),
+  parsedBy(z.string().min(1).max(120), 'Use 1 to 120 characters.'),
 ];
 const SEATS = [
   '--seats <count>',
@@ -42,6 +43,13 @@ const UNTIL = [
 
 const describe = ({name, memberCount, seatLimit, activeUntil, code}) =>
   `${name}: ${memberCount} of ${seatLimit} seats taken, until ${activeUntil}, code ${code}`;
+
+/** A past day ends a plan on purpose, or is a slip in the year. */
+function warnIfPast(until) {
+  if (!isEntitled(churchEntitlement(until), new Date())) {
+    console.warn(`${until} has passed, so this plan gives no access.`);
+  }
+}
 
 async function requireChurch(db, code) {
   const church = await findChurch(db, {code: normalizeCode(code)});
@@ -67,6 +75,7 @@ export default function churchCommands(program, {withDatabase}) {
       withDatabase(async (db) => {
         const {id: adminId} = await requireUser(db, admin);
         const plan = {name, seatLimit: seats, activeUntil: until, adminId};
+        warnIfPast(until);
         const created = await createChurch(db, plan);
         console.log(
           `Created ${name} with ${seats} seats until ${until}. Members join with:\n${created.code}`,
@@ -82,6 +91,7 @@ export default function churchCommands(program, {withDatabase}) {
     .action((code, {until, seats}) =>
       withDatabase(async (db) => {
         const {id} = await requireChurch(db, code);
+        warnIfPast(until);
         const changes = {activeUntil: until, seatLimit: seats};
         console.log(describe(await updateChurch(db, id, changes)));
       }),
