@@ -53,3 +53,48 @@ test('the quiz gives a score and opens the verse behind an answer', async (t) =>
     new RegExp(`bible/bsb/1/22\\?verse=${quiz[0].reference.split(':')[1]}`),
   );
 });
+
+test('a reference in the commentary opens the reader, and Back returns', async (t) => {
+  const user = await app.server.signUp({paid: true});
+  const phone = await app.open(t, {path: '/study-bible/kjv/43/3', user});
+  await phone.press('Nu 21:6–9', 'link');
+  await phone.page.waitForURL(/bible\/kjv\/4\/21\?verse=6/);
+  await phone.sees('sent fiery serpents among the people');
+  await phone.press(phone.t('common.back'));
+  await phone.byId('studyPage.section.1').waitFor();
+});
+
+const OPENED = '/study-bible/bsb/43/3';
+const countShown = (phone) => phone.byText('Nicodemus was afraid').count();
+
+async function subscriberWhoStudied(t) {
+  const user = await app.server.signUp({paid: true});
+  const phone = await app.open(t, {path: OPENED, user});
+  await phone.byId('studyPage.section.1').waitFor();
+  return phone;
+}
+
+test('a stored chapter stays shut to a guest after sign-out', async (t) => {
+  const phone = await subscriberWhoStudied(t);
+  await phone.page.goto('/my-account');
+  await phone.press(/Sign out/);
+  await phone
+    .byId('signOutPopup')
+    .getByRole('button', {name: phone.t('signOutPopup.confirm')})
+    .click();
+  await phone.page.waitForFunction(
+    () => JSON.parse(localStorage['state.session.v1']).user === null,
+  );
+  await phone.page.goto(OPENED);
+  await phone.sees(phone.t('studyPage.offer'));
+  assert.equal(await countShown(phone), 0);
+});
+
+test('a stored chapter stays shut once the subscription has ended', async (t) => {
+  const phone = await subscriberWhoStudied(t);
+  await phone.goOffline();
+  await phone.page.clock.setFixedTime('3000-01-01');
+  await phone.page.reload();
+  await phone.sees('Needs connection');
+  assert.equal(await countShown(phone), 0);
+});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -19,13 +19,10 @@ import {
 import {selectIsPaid} from '../../data/store/session';
 import {chapterTitle} from '../../logic/audio/playback';
 import {chapterKey} from '../../logic/bible/places';
-import {FONT_SCALE} from '../../styles/fontScale';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
 import PlayButton from './PlayButton';
+import useIsCramped from './useIsCramped';
 import usePaidPress from './usePaidPress';
-
-// In a narrower window, or with larger text, words would crowd out the page.
-const MIN_WIDTH_FOR_WORDS = 260;
 
 /** The track that has played since this chapter was opened, paused or not. */
 function useHeardTrack(place) {
@@ -50,9 +47,7 @@ export default function AudioBar(props) {
   const isPaid = useSelector(selectIsPaid);
   const loaded = useSelector(selectLoaded);
   const track = useHeardTrack(place);
-  const {fontScale, width} = useWindowDimensions();
-  const hasRoomForWords =
-    width / (fontScale * FONT_SCALE) >= MIN_WIDTH_FOR_WORDS;
+  const hasRoomForWords = !useIsCramped();
 
   useEffect(() => {
     dispatch(coverageNeeded(translationId));
@@ -72,12 +67,15 @@ export default function AudioBar(props) {
     navigation.navigate('Player');
   });
   const title = track ? chapterTitle(track) : t('audioPage.listen');
+  const voice = track && loaded?.synthetic && t('audioPage.synthetic');
 
   return (
     <View style={styles.row} testID="audioBar">
       <PlayButton place={track ?? place} size={36} />
       <TouchableRipple
-        aria-label={`${title}, ${t('audioPage.open')}`}
+        aria-label={[title, voice, t('audioPage.open')]
+          .filter(Boolean)
+          .join(', ')}
         borderless
         onPress={openPlayer}
         role="button"
@@ -86,11 +84,7 @@ export default function AudioBar(props) {
           {hasRoomForWords && (
             <View style={styles.texts}>
               <Text variant="titleSmall">{title}</Text>
-              {track && loaded?.synthetic && (
-                <Caption variant="bodySmall">
-                  {t('audioPage.synthetic')}
-                </Caption>
-              )}
+              {voice && <Caption variant="bodySmall">{voice}</Caption>}
             </View>
           )}
           <Glyph

@@ -19,7 +19,7 @@ const sectionAt = (sections, verse) =>
   sections.filter((section) => section.verse <= verse).pop();
 
 export default function CommentaryView(props) {
-  const {study, verse} = props;
+  const {header, study, verse} = props;
   const {book, chapter, credits, sections, translationId} = study;
   const {colors} = useTheme();
   const {t} = useStrings();
@@ -60,6 +60,7 @@ export default function CommentaryView(props) {
       contentContainerStyle={[pageContent, styles.content]}
       focusable
       ref={scroller}>
+      {header}
       {sections.map((section) => (
         <View
           key={section.verse}

@@ -18,7 +18,7 @@ const pageId = 'studyPage';
 
 /** One question at a time, then the score. `progress` is `{step, picks}`. */
 export default function QuizView(props) {
-  const {onProgress, progress, study} = props;
+  const {header, onProgress, progress, study} = props;
   const {credits, quiz, translationId} = study;
   const {picks, step} = progress;
   const {colors} = useTheme();
@@ -95,6 +95,7 @@ export default function QuizView(props) {
     <ScrollView
       contentContainerStyle={[pageContent, styles.content]}
       key={step}>
+      {header}
       {step < total ? asking(quiz[step]) : scoring(quiz.filter(isRight).length)}
       <StudyCredits credits={credits.quiz} note={t(`${pageId}.quizNote`)} />
     </ScrollView>

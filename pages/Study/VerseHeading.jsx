@@ -2,22 +2,24 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import PassageText from '../../components/bibles/PassageText';
 import useReferenceLabel from '../../components/hooks/useReferenceLabel';
 import useStrings from '../../components/hooks/useStrings';
+import SerifText from '../../components/text/SerifText';
+import {findTranslation} from '../../logic/bible/translations';
 import {verseId, verseRange} from '../../logic/bible/verseIds';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import OriginalText from './OriginalText';
 
 /** A verse above its words: whole in the original, then as it is being read. */
 function VerseHeading(props) {
-  const {isHebrew, study, words} = props;
+  const {isHebrew, study, textOf, words} = props;
   const {book, chapter, translationId} = study;
   const [{verse}] = words;
   const {colors} = useTheme();
   const {t} = useStrings();
   const labelOf = useReferenceLabel();
   const range = verseRange(verseId(book, chapter, verse));
+  const text = verse > 0 && textOf(range);
   // A maqaf joins a Hebrew word to the next.
   const line = words
     .map(({original}) => original)
@@ -25,7 +27,9 @@ function VerseHeading(props) {
     .replace(/־ /g, '־');
 
   return (
-    <View style={[styles.heading, {backgroundColor: colors.card}]}>
+    <View
+      style={[styles.heading, {backgroundColor: colors.card}]}
+      testID="studyPage.verse">
       <Text
         aria-level={2}
         role="heading"
@@ -36,9 +40,11 @@ function VerseHeading(props) {
       <OriginalText isHebrew={isHebrew} size={19} testID="studyPage.original">
         {line}
       </OriginalText>
-      {verse > 0 && (
-        <PassageText range={range} size={15} translationId={translationId} />
-      )}
+      {text ? (
+        <SerifText locale={findTranslation(translationId).locale} size={15}>
+          {text}
+        </SerifText>
+      ) : null}
     </View>
   );
 }

@@ -1,37 +1,45 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple, useTheme} from 'react-native-paper';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
 
-import Caption from '../../components/text/Caption';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import OriginalText from './OriginalText';
 
+/** Built from bare parts: Psalm 119 scrolls over a thousand of these. */
 function WordRow(props) {
   const {endsVerse, isHebrew, onPress, word} = props;
-  const {colors} = useTheme();
-  const surface = {backgroundColor: colors.card, borderColor: colors.divider};
+  const {colors, fonts} = useTheme();
+  const soft = {color: colors.softInk};
 
   return (
-    <TouchableRipple
+    <Pressable
       onPress={() => onPress(word)}
       role="button"
-      style={[styles.row, surface, endsVerse && styles.last]}
+      style={({pressed}) => [
+        styles.row,
+        isHebrew && styles.mirrored,
+        endsVerse && styles.last,
+        {
+          backgroundColor: pressed ? colors.tint : colors.card,
+          borderColor: colors.divider,
+        },
+      ]}
       testID="studyPage.word">
-      <View style={[styles.sides, isHebrew && styles.mirrored]}>
-        <View style={styles.original}>
-          <OriginalText isHebrew={isHebrew} size={19}>
-            {word.original}
-          </OriginalText>
-          <Caption style={isHebrew && styles.toRight}>
-            {word.transliteration}
-          </Caption>
-        </View>
-        <View lang="en" style={styles.meaning}>
-          <Text variant="titleMedium">{word.gloss}</Text>
-          <Caption variant="bodySmall">{word.grammar}</Caption>
-        </View>
+      <View style={styles.original}>
+        <OriginalText isHebrew={isHebrew} size={19}>
+          {word.original}
+        </OriginalText>
+        <Text style={[fonts.bodyMedium, soft, isHebrew && styles.toRight]}>
+          {word.transliteration}
+        </Text>
       </View>
-    </TouchableRipple>
+      <Text lang="en" style={[styles.meaning, fonts.bodySmall, soft]}>
+        <Text style={[fonts.titleMedium, {color: colors.ink}]}>
+          {word.gloss}
+        </Text>
+        {`\n${word.grammar}`}
+      </Text>
+    </Pressable>
   );
 }
 
@@ -46,9 +54,9 @@ const styles = StyleSheet.create({
   meaning: {flexBasis: 130, flexGrow: 1, flexShrink: 1},
   mirrored: {flexDirection: 'row-reverse'},
   original: {maxWidth: '100%', minWidth: '40%'},
-  row: {borderTopWidth: 1},
-  sides: {
+  row: {
     alignItems: 'center',
+    borderTopWidth: 1,
     columnGap: SPACING,
     flexDirection: 'row',
     flexWrap: 'wrap',

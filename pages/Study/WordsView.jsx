@@ -1,10 +1,11 @@
 import {useCallback, useMemo, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 
 import ActionButton from '../../components/buttons/ActionButton';
 import useStrings from '../../components/hooks/useStrings';
 import {SPACING, column} from '../../styles/metrics';
 import StudyCredits from './StudyCredits';
+import useChapterText from './useChapterText';
 import VerseHeading from './VerseHeading';
 import WordPopup from './WordPopup';
 import WordRow from './WordRow';
@@ -28,11 +29,12 @@ function rowsOf(words) {
 }
 
 export default function WordsView(props) {
-  const {isHebrew, study, verse} = props;
+  const {header, isHebrew, study, verse} = props;
   const {t} = useStrings();
   // The list begins at the verse: rows of unknown height can't be jumped over.
   const [firstVerse, setFirstVerse] = useState(verse);
   const [opened, setOpened] = useState(null);
+  const textOf = useChapterText(study);
   const allRows = useMemo(() => rowsOf(study.words), [study]);
   const start = allRows.findIndex(({words}) => words?.[0].verse >= firstVerse);
   const rows = useMemo(
@@ -51,9 +53,14 @@ export default function WordsView(props) {
           word={item.word}
         />
       ) : (
-        <VerseHeading isHebrew={isHebrew} study={study} words={item.words} />
+        <VerseHeading
+          isHebrew={isHebrew}
+          study={study}
+          textOf={textOf}
+          words={item.words}
+        />
       ),
-    [isHebrew, openWord, study],
+    [isHebrew, openWord, study, textOf],
   );
 
   return (
@@ -66,21 +73,26 @@ export default function WordsView(props) {
           />
         }
         ListHeaderComponent={
-          start > 0 ? (
-            <ActionButton
-              icon="arrow-collapse-up"
-              label={t(`${pageId}.fromStart`)}
-              look="text"
-              onPress={() => setFirstVerse(0)}
-            />
-          ) : null
+          <View style={header && styles.header}>
+            {header}
+            {start > 0 && (
+              <ActionButton
+                icon="arrow-collapse-up"
+                label={t(`${pageId}.fromStart`)}
+                look="text"
+                onPress={() => setFirstVerse(0)}
+              />
+            )}
+          </View>
         }
         contentContainerStyle={styles.list}
         data={rows}
         key={start}
+        maxToRenderPerBatch={4}
         renderItem={drawRow}
         testID={`${pageId}.words`}
-        windowSize={7}
+        updateCellsBatchingPeriod={16}
+        windowSize={5}
       />
       {opened && (
         <WordPopup
@@ -95,5 +107,6 @@ export default function WordsView(props) {
 }
 
 const styles = StyleSheet.create({
+  header: {gap: SPACING, paddingBottom: SPACING},
   list: {...column, paddingBottom: SPACING * 2, paddingHorizontal: SPACING},
 });
