@@ -62,17 +62,25 @@ async function gatherSources(step, locate) {
     gaps.push(`built from a fallback, because ${error.message}`);
     return locateAll(fallbackSources);
   });
+  const absentByReason = new Map();
   const optional = await Promise.all(
     optionalSources.map((id) =>
       locateAll([id]).catch((error) => {
         if (isFullDisk(error)) {
           throw error;
         }
-        gaps.push(`built in part, because ${error.message}`);
+        const {message} = error.cause ?? error;
+        absentByReason.set(message, [
+          ...(absentByReason.get(message) ?? []),
+          id,
+        ]);
         return [];
       }),
     ),
   );
+  for (const [reason, ids] of absentByReason) {
+    gaps.push(`built in part, without ${ids.sort().join(', ')}: ${reason}`);
+  }
   return {located: Object.fromEntries([...required, ...optional.flat()]), gaps};
 }
 
@@ -93,7 +101,9 @@ export async function runSteps(
     const locations = await locateFiles(pin).catch((error) => {
       throw isFullDisk(error)
         ? error
-        : new UnavailableError(`source ${id} can't be had: ${error.message}`);
+        : new UnavailableError(`source ${id} can't be had: ${error.message}`, {
+            cause: error,
+          });
     });
     return {pin, locations};
   });
