@@ -4,8 +4,8 @@ import {readFileSync} from 'node:fs';
 import {Command} from 'commander';
 
 import {withDatabase} from './database/openDatabase.js';
-import {OperatorError} from './errors.js';
 import {loadSettings} from './settings.js';
+import {explainFailure} from './startup/explainFailure.js';
 import {loadFromTopics} from './topics.js';
 
 const {name, description, version} = JSON.parse(
@@ -27,7 +27,6 @@ for (const addCommands of await loadFromTopics('commands.js')) {
 try {
   await program.parseAsync();
 } catch (error) {
-  const needsNoStack = error instanceof OperatorError || error.syscall;
-  console.error(needsNoStack ? error.message : error);
+  console.error(explainFailure(error));
   process.exit(1);
 }
