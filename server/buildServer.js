@@ -13,7 +13,7 @@ import {handleError} from './http/errorHandler.js';
 import {enableFiles, serveWebApp} from './http/files.js';
 import {loggerOptions} from './http/logging.js';
 import {limitRates} from './http/rateLimits.js';
-import {useZodSchemas} from './http/schemas.js';
+import {applyZodSchemas} from './http/schemas.js';
 import {sendSecurityHeaders} from './http/securityHeaders.js';
 import {loadFromTopics} from './topics.js';
 import {createDailyCounts} from './usage/dailyCounts.js';
@@ -44,6 +44,7 @@ function addServices(app, {settings, db, now, passwordCost}) {
     },
   });
   app.addHook('onClose', async () => {
+    await app.bibles.close();
     content.close();
     await db.destroy();
   });
@@ -73,7 +74,7 @@ export async function buildServer(
   });
   addServices(app, {settings, db, now, passwordCost});
   app.addHook('onRoute', onRoute);
-  useZodSchemas(app);
+  applyZodSchemas(app);
   app.setErrorHandler(handleError);
   acceptJsonBodies(app);
   app.addHook('preValidation', dropBlankParameters);

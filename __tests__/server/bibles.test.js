@@ -134,6 +134,8 @@ test(
     const file = join(CONTENT_DIR, 'bibles/kjv.db');
     const server = await serverFor(t, {env: {CONTENT_DIR}});
     const chapter = async () => (await server.get('/bibles/kjv/19/117')).body;
+    const search = async () =>
+      (await server.get('/bibles/kjv/search?q=shepherd')).body;
     async function build() {
       for (const name of ['bibles/kjv.db', 'bibles/kjv.json']) {
         await files.cp(contentPath(name), join(CONTENT_DIR, name));
@@ -154,9 +156,11 @@ test(
 
     await files.writeFile(file, (await files.readFile(file)).fill(7, 4096));
     assert.equal((await chapter()).code, 'bible_damaged');
+    assert.equal((await search()).code, 'bible_damaged');
     await discardDamagedBibles(CONTENT_DIR);
     assert.equal(existsSync(file), false);
     await build();
     assert.equal((await chapter()).verses.length, 2);
+    assert.equal((await search()).total, 74);
   },
 );

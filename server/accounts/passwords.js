@@ -1,4 +1,5 @@
 import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {availableParallelism} from 'node:os';
 import {promisify} from 'node:util';
 
 import pLimit from 'p-limit';
@@ -10,8 +11,8 @@ const DEFAULT_COST = 2 ** 17;
 const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
-// Leaves two of Node's four pool threads free for serving files.
-const HASHES_AT_ONCE = 2;
+// Leaves a core for other requests, and two of Node's four pool threads for files.
+const HASHES_AT_ONCE = availableParallelism() > 2 ? 2 : 1;
 const MAX_WAITING = 100;
 
 const deriveKey = promisify(scrypt);

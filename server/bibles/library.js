@@ -1,9 +1,12 @@
 import {readFileSync} from 'node:fs';
 
-import {openBibleFile} from '../../content/bibles/openBibleFile.js';
 import {findTranslation, TRANSLATIONS} from '../../logic/bible/translations.js';
 import {isDamagedFile} from '../database/faults.js';
 import {ApiError} from '../errors.js';
+import {createThread} from '../threads.js';
+import {openForServing} from './openForServing.js';
+
+const SEARCH_WORKER = new URL('./searchWorker.js', import.meta.url);
 
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 
@@ -12,18 +15,16 @@ function damaged(id, cause) {
   return Object.assign(new ApiError(503, 'bible_damaged', message), {cause});
 }
 
+const explainDamage = (id) => (error) => {
+  throw isDamagedFile(error) ? damaged(id, error) : error;
+};
+
 function openChecked(id, path) {
   try {
-    const bible = openBibleFile(path);
+    const bible = openForServing(path);
     return {
       ...bible,
-      async all(sql, params) {
-        try {
-          return await bible.all(sql, params);
-        } catch (error) {
-          throw isDamagedFile(error) ? damaged(id, error) : error;
-        }
-      },
+      all: (sql, params) => bible.all(sql, params).catch(explainDamage(id)),
     };
   } catch (error) {
     throw damaged(id, error);
@@ -32,6 +33,7 @@ function openChecked(id, path) {
 
 /** The translations that are built, each opened when it is first read. */
 export function createBibleLibrary(content) {
+  const searching = createThread(SEARCH_WORKER, content.dir);
   let audioCoverage = () => 'none';
 
   const describe = (id) =>
@@ -49,18 +51,28 @@ export function createBibleLibrary(content) {
 
   const has = (id) => Boolean(describe(id));
 
+  /** A database handle for the functions of logic/bible. */
+  function open(id) {
+    const bible =
+      findTranslation(id) &&
+      content.find(`bibles/${id}.db`, (path) => openChecked(id, path));
+    if (!bible) {
+      throw unavailable(id);
+    }
+    return bible;
+  }
+
   return {
     has,
+    open,
+    close: searching.close,
 
-    /** A database handle for the functions of logic/bible and logic/search. */
-    open(id) {
-      const bible =
-        findTranslation(id) &&
-        content.find(`bibles/${id}.db`, (path) => openChecked(id, path));
-      if (!bible) {
-        throw unavailable(id);
-      }
-      return bible;
+    /** `searchBible` in a thread of its own, so that it holds up no reading. */
+    async search(id, query, page) {
+      open(id);
+      return searching
+        .run({id, query, page})
+        .then(JSON.parse, explainDamage(id));
     },
 
     list: () =>

@@ -13,11 +13,13 @@ import {
 } from '../../logic/api/bibles.js';
 import {toKjv} from '../../logic/bible/numbering.js';
 import {readChapter, readVerses} from '../../logic/bible/reading.js';
-import {findTranslation} from '../../logic/bible/translations.js';
+import {
+  findTranslation,
+  TRANSLATION_IDS,
+} from '../../logic/bible/translations.js';
 import {chapterRange} from '../../logic/bible/verseIds.js';
 import {parseReference} from '../../logic/references/parse.js';
 import {toWire} from '../../logic/references/wire.js';
-import {searchBible} from '../../logic/search/search.js';
 import {ApiError} from '../errors.js';
 
 const open = (schema) => ({config: {access: 'public'}, schema});
@@ -31,6 +33,12 @@ function referencesIn(query, translationId, language) {
 
 export default async function bibleRoutes(app) {
   const {bibles, content} = app;
+
+  // Starts the search thread ahead of the first reader.
+  app.addHook('onListen', async () => {
+    const built = TRANSLATION_IDS.find(bibles.has);
+    await (built && bibles.search(built, 'love'));
+  });
 
   app.get(
     '/translations',
@@ -99,7 +107,7 @@ export default async function bibleRoutes(app) {
     }),
     async ({params: {id}, query}) => {
       const {q, offset, limit, firstBook, lastBook, language} = query;
-      const found = await searchBible(bibles.open(id), id, q, {
+      const found = await bibles.search(id, q, {
         offset,
         limit,
         books: [firstBook, lastBook],

@@ -1,6 +1,6 @@
-import {once} from 'node:events';
 import {open} from 'node:fs/promises';
-import {Worker} from 'node:worker_threads';
+
+import {createThread} from '../threads.js';
 
 const WORKER = new URL('./checkpointWorker.js', import.meta.url);
 const EMPTY_AFTER_MS = 1000;
@@ -15,7 +15,11 @@ function sharingRuns(work) {
     waiting = null;
     return work();
   }
-  return () => (waiting ??= last = last.then(run, run));
+  return () => {
+    waiting ??= last.then(run, run);
+    last = waiting;
+    return waiting;
+  };
 }
 
 /**
@@ -23,23 +27,13 @@ function sharingRuns(work) {
  * `withoutQueries(work)` keeps the server's own connection idle during `work`.
  */
 export function createWriteAheadLog(file, withoutQueries) {
+  const thread = createThread(WORKER, file);
   let handle;
-  let worker;
   let timer;
   let isClosed = false;
 
-  /** Whether the whole log was moved into the database. */
-  async function checkpoint(mode) {
-    if (!worker) {
-      worker = new Worker(WORKER, {workerData: file, execArgv: []});
-      worker.on('error', () => (worker = null));
-    }
-    worker.ref();
-    worker.postMessage(mode);
-    const [isDone] = await once(worker, 'message').catch(() => []);
-    worker?.unref();
-    return isDone;
-  }
+  // Whether it is done. A fault is reported by the request that next meets it.
+  const checkpoint = (mode) => thread.run(mode).catch(() => false);
 
   const empty = sharingRuns(async () => {
     clearTimeout(timer);
@@ -72,7 +66,7 @@ export function createWriteAheadLog(file, withoutQueries) {
     await flush().catch(ignore);
     isClosed = true;
     await Promise.all([flush(), empty()]);
-    await Promise.all([handle?.close(), worker?.terminate()]);
+    await Promise.all([handle?.close(), thread.close()]);
   }
 
   return {flush, empty, close};
