@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -17,7 +18,7 @@ const ICONS = {
   gratitude: 'heart-outline',
 };
 
-export default function EntryCard(props) {
+function EntryCard(props) {
   const {entry, isDraft} = props;
   const {answered, body, createdAt, id, kind, title} = entry;
   const navigation = useNavigation();
@@ -27,7 +28,7 @@ export default function EntryCard(props) {
   const details = [
     t(`journalPage.kinds.${kind}`),
     isAnswered && t('entryPage.answered'),
-    !isDraft && localMoment(createdAt, locale).format('LT'),
+    !isDraft && localMoment(new Date(createdAt), locale).format('LT'),
   ];
 
   return (
@@ -53,6 +54,8 @@ export default function EntryCard(props) {
     </SurfaceCard>
   );
 }
+
+export default memo(EntryCard);
 
 const styles = StyleSheet.create({
   details: {flex: 1},

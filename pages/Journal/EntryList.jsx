@@ -24,6 +24,8 @@ import useJournal from './useJournal';
 
 const pageId = 'journalPage';
 
+const dayOf = (entry) => entry && new Date(entry.createdAt).toDateString();
+
 export default function EntryList() {
   const navigation = useNavigation();
   const {t, locale} = useStrings();
@@ -38,13 +40,12 @@ export default function EntryList() {
   const hasFilters =
     Boolean(kind || query || isFiltered) || entries?.length > 0;
 
-  const dayOf = (entry) =>
-    entry && localMoment(entry.createdAt, locale).format('LL');
-
   const renderEntry = ({item, index}) => (
     <View style={styles.stack}>
       {dayOf(item) !== dayOf(entries[index - 1]) && (
-        <SectionTitle>{dayOf(item)}</SectionTitle>
+        <SectionTitle>
+          {localMoment(new Date(item.createdAt), locale).format('LL')}
+        </SectionTitle>
       )}
       <EntryCard entry={item} />
     </View>
@@ -55,10 +56,10 @@ export default function EntryList() {
       return <ErrorNotice error={error} onRetry={journal.reload} />;
     }
     const message = t(`${pageId}.${isFiltered ? 'noMatch' : 'empty'}`);
-    return entries && !journal.awaitsFirstSync ? (
-      <EmptyState icon="notebook-heart-outline" message={message} />
-    ) : (
+    return journal.awaitsFirstSync ? (
       <LoadingState />
+    ) : (
+      <EmptyState icon="notebook-heart-outline" message={message} />
     );
   }
 
@@ -122,21 +123,29 @@ export default function EntryList() {
       }
       scrolls={false}
       testID={pageId}>
-      <FlatList
-        ListEmptyComponent={whenEmpty()}
-        ListHeaderComponent={header}
-        contentContainerStyle={pageContent}
-        data={error ? [] : entries}
-        initialNumToRender={4}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={journal.showMore}
-        renderItem={renderEntry}
-        windowSize={5}
-      />
+      {entries || error ? (
+        <FlatList
+          ListEmptyComponent={whenEmpty()}
+          ListHeaderComponent={header}
+          contentContainerStyle={pageContent}
+          data={error ? [] : entries}
+          initialNumToRender={4}
+          keyboardShouldPersistTaps="handled"
+          maxToRenderPerBatch={4}
+          onEndReached={journal.showMore}
+          renderItem={renderEntry}
+          windowSize={5}
+        />
+      ) : (
+        <View style={styles.waiting}>
+          <LoadingState />
+        </View>
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   stack: {gap: SPACING},
+  waiting: {flex: 1},
 });
