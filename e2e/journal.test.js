@@ -91,6 +91,7 @@ test('typing survives Back and a restart, and is never cut', async (t) => {
   await phone.press('New entry');
   await field(phone, 'Your words').fill(long);
   await phone.press('Save');
+  await phone.sees(phone.t('errors.text_too_long'));
   await phone.sees('longer than 10,000 characters');
   await phone.press('Back');
   await phone.byId('journalPage.draft').waitFor();
@@ -154,5 +155,20 @@ test('signing out warns of unsynced edits, then clears the device', async (t) =>
   await phone.press('Sign in');
   await signIn(phone, user);
   await phone.sees('Up to date');
+  await phone.sees('Nothing here yet');
+});
+
+test('a new device does not call the journal empty before its first sync', async (t) => {
+  let letThrough;
+  const opened = new Promise((resolve) => (letThrough = resolve));
+  const phone = await app.open(t, {
+    path: '/journal',
+    user: await app.server.signUp(),
+    prepare: (context) =>
+      context.route('**/sync', (route) => opened.then(() => route.continue())),
+  });
+  await phone.sees('Syncing');
+  assert.equal(await phone.byText('Nothing here yet').count(), 0);
+  letThrough();
   await phone.sees('Nothing here yet');
 });

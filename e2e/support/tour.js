@@ -5,7 +5,12 @@ import {createChurch} from '../../server/church/churches.js';
 // A stop is [name, ...steps]. A step is a function of the phone. Each stop goes
 // on from where the one before it ended.
 
-const go = (path) => (phone) => phone.page.goto(path);
+// Follows a link without loading the app again, which is much quicker.
+const go = (path) => (phone) =>
+  phone.page.evaluate((address) => {
+    window.history.pushState(null, '', address);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
 const see = (id) => (phone) => phone.byId(id).first().waitFor();
 const tap = (id) => (phone) => phone.byId(id).first().click();
 const read = (key) => (phone) => phone.sees(phone.t(key));
@@ -102,7 +107,14 @@ const SUBSCRIBER = [
     press('askPage.ask'),
     see('answerPage.passage'),
   ],
-  ['marks', go('/more'), press('marksPage.title'), see('marksPage.mark')],
+  [
+    'marks',
+    back,
+    back,
+    tab('more'),
+    press('marksPage.title'),
+    see('marksPage.mark'),
+  ],
   ['account', back, press('accountPage.title'), see('accountPage')],
   ['sign out', press('morePage.signOut'), sheet],
   ['password', closeSheet, press('passwordPage.title'), see('passwordPage')],

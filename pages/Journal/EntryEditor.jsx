@@ -18,7 +18,7 @@ const pageId = 'entryPage';
 export default function EntryEditor(props) {
   const {entry} = props;
   const {t, locale} = useStrings();
-  const {discard, form, isChanged, remove} = useEntryForm(props);
+  const {discard, form, isChanged, remove, save} = useEntryForm(props);
   const {errors, setFieldValue, submitCount, values} = form;
   const [question, setQuestion] = useState({visible: false});
 
@@ -46,7 +46,7 @@ export default function EntryEditor(props) {
         <ActionButton
           busy={form.isSubmitting}
           label={t('common.save')}
-          onPress={form.submitForm}
+          onPress={save}
         />
       }
       testID={pageId}>

@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 
 import useAttempt from '../../components/hooks/useAttempt';
 import {dropDraft, keepDraft} from '../../data/database/drafts';
+import {toastShown} from '../../data/store/appStatus';
 import {
   deleteJournalEntry,
   saveJournalEntry,
@@ -53,9 +54,18 @@ export default function useEntryForm({draft, entry, id}) {
     attempt(() => (isChanged ? keepDraft(values) : dropDraft(values.id)));
   }, [attempt, isChanged, values]);
 
+  function save() {
+    // The field's own message may be pages away from the button.
+    if (Object.values(entryProblems(values)).includes('tooLong')) {
+      dispatch(toastShown('errors.text_too_long'));
+    }
+    return form.submitForm();
+  }
+
   return {
     form,
     isChanged,
+    save,
     discard: () => finish(),
     remove: () => finish(deleteJournalEntry(entry)),
   };
