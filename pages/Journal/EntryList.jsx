@@ -55,6 +55,9 @@ export default function EntryList() {
     if (error) {
       return <ErrorNotice error={error} onRetry={journal.reload} />;
     }
+    if (drafts.length > 0 && !isFiltered) {
+      return null;
+    }
     const message = t(`${pageId}.${isFiltered ? 'noMatch' : 'empty'}`);
     return journal.awaitsFirstSync ? (
       <LoadingState />
