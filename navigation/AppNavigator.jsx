@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
@@ -11,6 +12,7 @@ import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
+import useHasBeen from '../components/hooks/useHasBeen';
 import useStrings from '../components/hooks/useStrings';
 import PageHeader from '../components/layout/PageHeader';
 import {selectIsExpired} from '../data/store/session';
@@ -41,10 +43,14 @@ const screensOf = (Navigator, screens, t) =>
 
 function Tabs() {
   const {t} = useStrings();
+  // Under a screen that a link opened, they wait until the reader comes back.
+  const wereShown = useHasBeen(useIsFocused());
   return (
-    <Tab.Navigator screenOptions={{header}} tabBar={tabBar}>
-      {screensOf(Tab, TAB_SCREENS, t)}
-    </Tab.Navigator>
+    wereShown && (
+      <Tab.Navigator screenOptions={{header}} tabBar={tabBar}>
+        {screensOf(Tab, TAB_SCREENS, t)}
+      </Tab.Navigator>
+    )
   );
 }
 

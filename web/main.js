@@ -1,10 +1,7 @@
-import {AppRegistry} from 'react-native';
-
-import App from '../App';
-import app from '../app.json';
+import {startWorker} from '../data/device/browser/storageWorker';
 import './page.css';
 
-AppRegistry.registerComponent(app.name, () => App);
-AppRegistry.runApplication(app.name, {
-  rootTag: document.getElementById('root'),
-});
+// SQLite starts in its own thread while the app's script is read and run.
+// The app asks again, and is told of a failure then.
+startWorker().catch(() => {});
+import('./runApp');

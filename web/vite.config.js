@@ -4,6 +4,7 @@ import {VitePWA} from 'vite-plugin-pwa';
 
 import {lightColors} from '../styles/colors.js';
 import precompress from './precompress.js';
+import usedIcons from './usedIcons.js';
 
 const extensions = ['.web.js', '.web.jsx', '.web.ts', '.web.tsx'].concat([
   '.mjs',
@@ -55,7 +56,7 @@ const offline = VitePWA({
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   logLevel: mode === 'development' ? 'info' : 'error',
-  plugins: [react(), offline, precompress()],
+  plugins: [react(), usedIcons(), offline, precompress()],
   define: {
     __DEV__: JSON.stringify(mode === 'development'),
     global: 'globalThis',
@@ -69,6 +70,8 @@ export default defineConfig(({mode}) => ({
         find: /^@react-native-vector-icons\/material-design-icons$/,
         replacement: '@react-native-vector-icons/material-design-icons/static',
       },
+      // One copy of lodash, and only the parts in use.
+      {find: /^lodash\//, replacement: 'lodash-es/'},
       // moment's CommonJS locales would attach to a second copy of it.
       {find: /^moment\/locale\//, replacement: 'moment/dist/locale/'},
     ],
