@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {TOUCH_TARGET} from '../../styles/metrics';
 import Glyph from '../text/Glyph';
 
-export default function IconAction(props) {
+function IconAction(props) {
   const {color, disabled, icon, label, size, style, ...rest} = props;
   return (
     <TouchableRipple
@@ -18,6 +19,8 @@ export default function IconAction(props) {
     </TouchableRipple>
   );
 }
+
+export default memo(IconAction);
 
 const styles = StyleSheet.create({
   button: {

@@ -5,17 +5,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADIUS, SPACING, column} from '../../styles/metrics';
 import IconAction from '../buttons/IconAction';
+import useHasBeen from '../hooks/useHasBeen';
 import useStrings from '../hooks/useStrings';
 import Headline from '../layout/Headline';
 import {keyboardScrolling} from '../layout/keyboardScrolling';
 
 const ANIMATION_MS = 180;
 
-/**
- * A sheet from the bottom edge. Open the next sheet from `onHidden`: iOS shows
- * one at a time. An `inline` sheet leaves the screen behind it usable.
- */
-export default function SheetPopup(props) {
+function Sheet(props) {
   const {
     children,
     inline,
@@ -79,6 +76,15 @@ export default function SheetPopup(props) {
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/**
+ * A sheet from the bottom edge. Open the next sheet from `onHidden`: iOS shows
+ * one at a time. An `inline` sheet leaves the screen behind it usable.
+ */
+export default function SheetPopup(props) {
+  // Even a closed modal is slow to draw, and most are never opened.
+  return useHasBeen(props.visible) && <Sheet {...props} />;
 }
 
 const styles = StyleSheet.create({

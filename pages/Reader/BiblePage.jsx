@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {
@@ -22,12 +22,7 @@ export default function BiblePage() {
   const store = useStore();
   const [firstPlace] = useState(() => whereLeftOff(store.getState()));
   const place = useSelector(selectTabPlace) ?? firstPlace;
+  const move = useCallback((next) => dispatch(tabMoved(next)), [dispatch]);
 
-  return (
-    <ReaderView
-      host="tab"
-      onMove={(next) => dispatch(tabMoved(next))}
-      place={place}
-    />
-  );
+  return <ReaderView host="tab" onMove={move} place={place} />;
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,7 +10,7 @@ import AudioBar from '../Audio/AudioBar';
 import OfflineStatus from './OfflineStatus';
 
 /** Previous and next, within reach of a thumb. */
-export default function ChapterBar(props) {
+function ChapterBar(props) {
   const {atScreenEdge, onNext, onPrevious, place} = props;
   const {colors} = useTheme();
   const {t} = useStrings();
@@ -44,6 +45,8 @@ export default function ChapterBar(props) {
     </View>
   );
 }
+
+export default memo(ChapterBar);
 
 const styles = StyleSheet.create({
   middle: {flex: 1},

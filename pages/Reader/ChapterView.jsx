@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -21,7 +21,7 @@ import VerseActionsPopup from './VerseActionsPopup';
 const pageId = 'readerPage';
 
 /** One opened chapter: its text, the reader's marks and the verse actions. */
-export default function ChapterView(props) {
+function ChapterView(props) {
   const {onTopVerse, place, pointsToVerse, text} = props;
   const {attribution, locale} = findTranslation(place.translationId);
   const {t} = useStrings();
@@ -114,6 +114,8 @@ export default function ChapterView(props) {
     </>
   );
 }
+
+export default memo(ChapterView);
 
 const styles = StyleSheet.create({
   credit: {marginTop: SPACING * 3, textAlign: 'center'},

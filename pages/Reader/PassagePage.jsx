@@ -1,5 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
+import useAfterPaint from '../../components/hooks/useAfterPaint';
 import useStrings from '../../components/hooks/useStrings';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
@@ -14,22 +16,35 @@ const verseNumber = (value) =>
 export default function PassagePage(props) {
   const {navigation, route} = props;
   const {t} = useStrings();
+
+  // A turn shows first, and the route follows: changing it redraws the navigators.
   const [ownMove, setOwnMove] = useState(null);
-  const place = useMemo(() => {
-    const {translationId, book, chapter, verse, endVerse} = route.params;
-    return {
+  const move = useLatestCallback((to) => setOwnMove({from: route.params, to}));
+  useAfterPaint(
+    useCallback(
+      () => ownMove && navigation.replaceParams(ownMove.to),
+      [navigation, ownMove],
+    ),
+  );
+  const goBack = useLatestCallback(() => navigation.goBack());
+
+  const {translationId, book, chapter, verse, endVerse} =
+    ownMove?.from === route.params ? ownMove.to : route.params;
+  const place = useMemo(
+    () => ({
       translationId,
       book,
       chapter,
       verse: verseNumber(verse),
       endVerse: verseNumber(endVerse),
-    };
-  }, [route.params]);
+    }),
+    [translationId, book, chapter, verse, endVerse],
+  );
 
   if (!isValidPlace(place)) {
     return (
       <>
-        <PageHeader onBack={navigation.goBack} title={t('tabs.bible')} />
+        <PageHeader onBack={goBack} title={t('tabs.bible')} />
         <Page>
           <EmptyState icon="link-off" message={t('readerPage.badLink')} />
         </Page>
@@ -37,18 +52,13 @@ export default function PassagePage(props) {
     );
   }
 
-  const move = (next) => {
-    setOwnMove(placePath(next));
-    navigation.replaceParams(next);
-  };
-
   return (
     <ReaderView
       host="passage"
-      onBack={navigation.goBack}
+      onBack={goBack}
       onMove={move}
       place={place}
-      pointsToVerse={ownMove !== placePath(place)}
+      pointsToVerse={!ownMove || placePath(ownMove.to) !== placePath(place)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple, useTheme} from 'react-native-paper';
 
@@ -9,11 +10,15 @@ import Glyph from '../../components/text/Glyph';
 import {findTranslation} from '../../logic/bible/translations';
 import {chapterRange} from '../../logic/bible/verseIds';
 import {formatReference} from '../../logic/references/format';
+import {FONT_SCALE} from '../../styles/fontScale';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
 
 const pageId = 'readerPage';
 
-function MenuButton(props) {
+// The bar shares the screen with the text, so it grows less than the text does.
+const MAX_MENU_SCALE = 1.3;
+
+const MenuButton = memo(function MenuButton(props) {
   const {label, text, ...rest} = props;
   const {colors} = useTheme();
   return (
@@ -24,18 +29,22 @@ function MenuButton(props) {
       style={[styles.menu, {backgroundColor: colors.card}]}
       {...rest}>
       <View style={styles.menuContent}>
-        <Text style={styles.menuText} variant="titleMedium">
+        <Text
+          maxFontSizeMultiplier={MAX_MENU_SCALE}
+          style={styles.menuText}
+          variant="titleMedium">
           {text}
         </Text>
         <Glyph name="menu-down" size={20} />
       </View>
     </TouchableRipple>
   );
-}
+});
 
 export default function ReaderHeader(props) {
-  const {onBack, onBooks, onSearch, onTextSettings, onTranslations, place} =
-    props;
+  const {onBack, onBooks, onPopup, onSearch, place} = props;
+  const onTextSettings = useCallback(() => onPopup('text'), [onPopup]);
+  const onTranslations = useCallback(() => onPopup('translations'), [onPopup]);
   const {colors} = useTheme();
   const {t, locale} = useStrings();
   const title = formatReference(
@@ -84,6 +93,11 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING,
     paddingRight: 2,
   },
-  menuText: {flexShrink: 1, fontWeight: '600'},
+  menuText: {
+    flexShrink: 1,
+    fontSize: 16 * Math.min(FONT_SCALE, MAX_MENU_SCALE),
+    fontWeight: '600',
+    lineHeight: 24 * Math.min(FONT_SCALE, MAX_MENU_SCALE),
+  },
   menus: {flex: 1, gap: 4, paddingHorizontal: 4, paddingVertical: 6},
 });

@@ -1,11 +1,20 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useDispatch} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import TranslationPopup from '../../components/bibles/TranslationPopup';
 import UnavailableNotice from '../../components/bibles/UnavailableNotice';
+import useAfterPaint from '../../components/hooks/useAfterPaint';
 import {pageContent} from '../../components/layout/Page';
 import LoadingState from '../../components/states/LoadingState';
 import {placeSeen} from '../../data/store/reading';
@@ -20,7 +29,13 @@ import useChapter from './useChapter';
 
 const pageId = 'readerPage';
 
-export default function ReaderView(props) {
+/** A handler that stays the same between chapters, or null at the Bible's end. */
+function useTurn(translationId, neighbour, onMove) {
+  const turn = useLatestCallback(() => onMove({translationId, ...neighbour}));
+  return neighbour && turn;
+}
+
+function ReaderView(props) {
   const {host, onBack, onMove, place, pointsToVerse} = props;
   const {translationId, book, chapter, verse} = place;
   const dispatch = useDispatch();
@@ -41,18 +56,26 @@ export default function ReaderView(props) {
   useEffect(() => {
     inView.current = {translationId, book, chapter, verse};
   }, [translationId, book, chapter, verse]);
-  useEffect(() => {
-    if (isFocused && text) {
-      dispatch(placeSeen(inView.current));
-    }
-  }, [dispatch, isFocused, text, verse]);
+  useAfterPaint(
+    useCallback(() => {
+      if (isFocused && text && place) {
+        dispatch(placeSeen(inView.current));
+      }
+    }, [dispatch, isFocused, text, place]),
+  );
 
-  const turnTo = (neighbour) =>
-    neighbour && (() => onMove({translationId, ...neighbour}));
   const turns = {
-    onNext: turnTo(nextChapter(place)),
-    onPrevious: turnTo(previousChapter(place)),
+    onNext: useTurn(translationId, nextChapter(place), onMove),
+    onPrevious: useTurn(translationId, previousChapter(place), onMove),
   };
+  // The bar can wait for the text.
+  const barPlace = useDeferredValue(place);
+  const openBooks = useLatestCallback(() =>
+    navigation.navigate('Books', {host, translationId, book, chapter}),
+  );
+  const openSearch = useLatestCallback(() =>
+    navigation.push('Search', {translationId}),
+  );
   const switchTo = (id) => onMove(samePlaceIn(id, inView.current));
   const closePopup = () => setPopup(null);
 
@@ -60,12 +83,9 @@ export default function ReaderView(props) {
     <View style={[styles.fill, {backgroundColor: colors.card}]} testID={pageId}>
       <ReaderHeader
         onBack={onBack}
-        onBooks={() =>
-          navigation.navigate('Books', {host, translationId, book, chapter})
-        }
-        onSearch={() => navigation.push('Search', {translationId})}
-        onTextSettings={() => setPopup('text')}
-        onTranslations={() => setPopup('translations')}
+        onBooks={openBooks}
+        onPopup={setPopup}
+        onSearch={openSearch}
         place={place}
       />
       <SwipeArea {...turns}>
@@ -95,7 +115,7 @@ export default function ReaderView(props) {
           </ScrollView>
         )}
       </SwipeArea>
-      <ChapterBar {...turns} atScreenEdge={host !== 'tab'} place={place} />
+      <ChapterBar {...turns} atScreenEdge={host !== 'tab'} place={barPlace} />
       <TranslationPopup
         chosenId={translationId}
         onChoose={switchTo}
@@ -111,6 +131,8 @@ export default function ReaderView(props) {
     </View>
   );
 }
+
+export default memo(ReaderView);
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

@@ -4,6 +4,7 @@ import {Text, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 import {inlineControl} from '../../../components/text/inlineControl';
+import InlineText from '../../../components/text/InlineText';
 
 const SPAN_STYLES = ['jesus', 'supplied', 'smallCaps', 'emphasis', 'selah'];
 const HEADINGS = ['heading', 'subheading', 'division'];
@@ -14,7 +15,7 @@ function verseNumber(verse, look, page) {
   const number = endVerse ? `${verse}-${endVerse}` : `${verse}`;
   const signs = [look.bookmarked && 'bookmark', look.hasNote && 'note-text'];
   return (
-    <Text
+    <InlineText
       {...inlineControl('checkbox', `${page.verseLabel} ${number}`, () =>
         page.onVerse(verse),
       )}
@@ -35,7 +36,7 @@ function verseNumber(verse, look, page) {
         />
       ))}
       {number + NO_BREAK_SPACE}
-    </Text>
+    </InlineText>
   );
 }
 
@@ -52,30 +53,30 @@ function drawSpan(span, index, look, page) {
   const {note, text, verse} = span;
   if (note !== undefined) {
     return (
-      <Text
+      <InlineText
         {...inlineControl('link', page.footnoteLabel, () =>
           page.onFootnote(note),
         )}
         key={index}
         style={[page.styles.footnote, look && lookStyle(look, page)]}>
         *
-      </Text>
+      </InlineText>
     );
   }
   const style = SPAN_STYLES.map((name) => span[name] && page.styles[name]);
   return verse ? (
-    <Text
+    <InlineText
       key={index}
       onPress={() => page.onVerse(verse)}
       style={[style, lookStyle(look, page)]}
       suppressHighlighting
       testID={`readerPage.verse.${verse}`}>
       {text}
-    </Text>
+    </InlineText>
   ) : (
-    <Text key={index} style={style}>
+    <InlineText key={index} style={style}>
       {text}
-    </Text>
+    </InlineText>
   );
 }
 

@@ -5,27 +5,10 @@ import {useTheme} from 'react-native-paper';
 import useStrings from '../../../components/hooks/useStrings';
 import ChapterBlock from './ChapterBlock';
 import {blockStyles} from './blockStyles';
+import {blocksOnFirstScreen} from './firstScreen';
 
 // A long chapter is drawn in parts, so that its first screen needn't wait.
-const FIRST_PART_LINES = 45;
-const LATER_PART_BLOCKS = 60;
-const CHARACTERS_A_LINE = 40;
-
-/** How many blocks fill a screen from the verse that is shown first. */
-function firstPartLength(blocks, firstVerse) {
-  let count = blocks.findIndex(({spans}) =>
-    spans.some(({verse}) => verse === firstVerse),
-  );
-  count = firstVerse ? Math.max(count, 0) : 0;
-  for (let lines = 0; count < blocks.length && lines < FIRST_PART_LINES;) {
-    const length = blocks[count++].spans.reduce(
-      (sum, {text = ''}) => sum + text.length,
-      0,
-    );
-    lines += Math.ceil(length / CHARACTERS_A_LINE);
-  }
-  return count;
-}
+const LATER_PART_BLOCKS = 30;
 
 export default function ChapterText(props) {
   const {anchorFor, firstVerse, locale, lookOf, onFootnote, onVerse} = props;
@@ -33,7 +16,10 @@ export default function ChapterText(props) {
   const {blocks, verses} = text;
   const {colors} = useTheme();
   const {t} = useStrings();
-  const [count, setCount] = useState(() => firstPartLength(blocks, firstVerse));
+  const styles = blockStyles(locale, textScale, colors);
+  const [count, setCount] = useState(() =>
+    blocksOnFirstScreen(blocks, firstVerse, styles.text),
+  );
 
   useEffect(() => {
     if (count >= blocks.length) {
@@ -54,10 +40,10 @@ export default function ChapterText(props) {
       footnoteLabel: t('readerPage.footnote'),
       onFootnote,
       onVerse,
-      styles: blockStyles(locale, textScale, colors),
+      styles,
       verseLabel: t('readerPage.verse'),
     }),
-    [anchorFor, colors, locale, onFootnote, onVerse, t, textScale, verses],
+    [anchorFor, colors, onFootnote, onVerse, styles, t, verses],
   );
 
   return (

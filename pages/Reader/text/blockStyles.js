@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {Platform, StyleSheet} from 'react-native';
 
 import {SCRIPTURE_FONTS} from '../../../styles/metrics';
@@ -7,7 +8,7 @@ const TEXT_SIZE = 18;
 const onWeb = (style) => Platform.OS === 'web' && style;
 
 /** The styles of a chapter's blocks and spans, by their names in the file. */
-export function blockStyles(locale, textScale, colors) {
+export const blockStyles = lruMemoize((locale, textScale, colors) => {
   const font = scriptureFont(locale, TEXT_SIZE * textScale);
   const em = font.fontSize;
   // Hangul and Han have no italics.
@@ -70,4 +71,4 @@ export function blockStyles(locale, textScale, colors) {
       return steps > 0 && {marginLeft: steps * step};
     },
   };
-}
+});
