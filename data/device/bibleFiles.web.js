@@ -10,7 +10,10 @@ const BIBLE_FILE = /\.bible$/;
 export const listBibleFiles = async () =>
   (await callWorker('list')).filter((name) => BIBLE_FILE.test(name));
 
-export const openBibleFile = (name) => openDatabase(name, {readOnly: true});
+export const openBibleFile = async (name) => ({
+  ...(await openDatabase(name, {readOnly: true})),
+  name,
+});
 
 export const removeBibleFile = (name) => callWorker('remove', name);
 

@@ -1,9 +1,9 @@
 import {AppError} from '../../logic/AppError';
 import {chapterKey} from '../../logic/bible/places';
 import {readChapter, readVerses} from '../../logic/bible/reading';
-import {searchBible} from '../../logic/search/search';
 import {fetchChapter, fetchSearch, fetchVerses} from '../api/bibles';
 import {storedBible} from '../database/bibles';
+import {searchBible} from '../device/bibleSearch';
 import {downloadLost, selectInstalled} from './downloads';
 
 const DAMAGE = /malformed|corrupt|not a database|unable to open|CANTOPEN/i;

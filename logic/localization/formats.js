@@ -16,8 +16,15 @@ const tagOf = (locale) => TAGS[locale] ?? locale;
 export const localMoment = (value, locale) =>
   moment(value).locale(tagOf(locale));
 
-export const formatNumber = (value, locale) =>
-  value.toLocaleString(tagOf(locale), {maximumFractionDigits: 1});
+// Making a format takes far longer than using it.
+const numberFormats = {};
+
+export function formatNumber(value, locale) {
+  numberFormats[locale] ??= new Intl.NumberFormat(tagOf(locale), {
+    maximumFractionDigits: 1,
+  });
+  return numberFormats[locale].format(value);
+}
 
 export const formatMegabytes = (bytes, locale) =>
   `${formatNumber(bytes / 1_000_000, locale)} MB`;

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {Pressable, StyleSheet, Text} from 'react-native';
 
+import InlineText from '../../components/text/InlineText';
 import {rangeOfVerses} from '../../logic/bible/selection';
 import {formatReference} from '../../logic/references/format';
 import {SPACING} from '../../styles/metrics';
@@ -11,9 +12,9 @@ function markedText({matches, text}, style) {
   for (const [start, end] of matches) {
     pieces.push(
       text.slice(position, start),
-      <Text key={start} style={style} testID="searchPage.match">
+      <InlineText key={start} style={style} testID="searchPage.match">
         {text.slice(start, end)}
-      </Text>,
+      </InlineText>,
     );
     position = end;
   }

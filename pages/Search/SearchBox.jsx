@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -9,6 +10,7 @@ export default function SearchBox(props) {
   const {onChange, onSubmit, value} = props;
   const {colors, fonts} = useTheme();
   const {t} = useStrings();
+  const clear = useCallback(() => onChange(''), [onChange]);
 
   return (
     <View style={[styles.box, {backgroundColor: colors.card}]}>
@@ -37,7 +39,7 @@ export default function SearchBox(props) {
         <IconAction
           icon="close"
           label={t('searchPage.clear')}
-          onPress={() => onChange('')}
+          onPress={clear}
         />
       )}
     </View>

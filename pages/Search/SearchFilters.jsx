@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {useState} from 'react';
 
 import BookList from '../../components/bibles/BookList';
 import TranslationPopup from '../../components/bibles/TranslationPopup';
@@ -13,7 +13,7 @@ import {findTranslation} from '../../logic/bible/translations';
 const PARTS = ['all', 'old', 'new'];
 
 /** `scope` is one of PARTS, or the number of a book. */
-function SearchFilters(props) {
+export default function SearchFilters(props) {
   const {onScope, onTranslation, scope, translationId} = props;
   const {t, locale} = useStrings();
   const [popup, setPopup] = useState(null);
@@ -62,5 +62,3 @@ function SearchFilters(props) {
     </WrapRow>
   );
 }
-
-export default memo(SearchFilters);

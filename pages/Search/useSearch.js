@@ -1,5 +1,6 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import useLoad from '../../components/hooks/useLoad';
 import {selectInstalled} from '../../data/store/downloads';
@@ -13,7 +14,7 @@ const NOTHING = {query: '', total: 0, results: []};
 const pause = () =>
   new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
 
-/** The last results stay in view until those of the new query arrive. */
+/** `search` stays as it is until the results of the new query arrive. */
 export default function useSearch(translationId, query, books) {
   const dispatch = useDispatch();
   const isOnDevice = useSelector((state) =>
@@ -48,12 +49,13 @@ export default function useSearch(translationId, query, books) {
   );
 
   const first = (!error && latest) || NOTHING;
-  const later = more.after === first ? more : {results: []};
-  const results = later.results.length
-    ? [...first.results, ...later.results]
-    : first.results;
+  const later = more.after === first ? more : NOTHING;
+  const results = useMemo(
+    () => [...first.results, ...later.results],
+    [first, later],
+  );
 
-  async function loadMore() {
+  const loadMore = useLatestCallback(async () => {
     if (!data || results.length >= data.total || fetchingMore.current) {
       return;
     }
@@ -65,15 +67,20 @@ export default function useSearch(translationId, query, books) {
       setMore({after: data, results: later.results, error: failure});
     }
     fetchingMore.current = false;
-  }
+  });
 
-  return {
-    ...first,
-    error,
-    loadMore,
-    loading,
-    moreError: later.error,
-    reload,
-    results,
-  };
+  const isAwaitingServer = loading && query !== '' && !isOnDevice;
+  const search = useMemo(
+    () => ({
+      ...first,
+      error,
+      isAwaitingServer,
+      loadMore,
+      moreError: later.error,
+      reload,
+      results,
+    }),
+    [first, error, isAwaitingServer, loadMore, later, reload, results],
+  );
+  return {loading, search};
 }

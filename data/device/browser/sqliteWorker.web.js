@@ -1,6 +1,7 @@
 import sqlite3InitModule from '@sqlite.org/sqlite-wasm';
 
 import {AppError} from '../../../logic/AppError';
+import {searchBible} from '../../../logic/search/search';
 
 // A file takes one slot of the pool, and a database that is written a second.
 const SPARE_SLOTS = 3;
@@ -47,6 +48,8 @@ const commands = {
     databases.set(name, new pool.OpfsSAHPoolDb({filename: `/${name}`, flags}));
   },
   all: (name, sql, params) => run(databases.get(name), sql, params),
+  search: (name, ...request) =>
+    searchBible({all: (...query) => commands.all(name, ...query)}, ...request),
   batch(name, statements) {
     databases.get(name).transaction((database) => {
       statements.forEach(([sql, params]) => run(database, sql, params));

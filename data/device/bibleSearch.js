@@ -1,0 +1,1 @@
+export {searchBible} from '../../logic/search/search';
