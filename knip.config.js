@@ -18,7 +18,7 @@ export default {
   project: ['**/*.{js,jsx,cjs}'],
   // Jest brings the first, and a test loads the second by a computed path.
   ignoreDependencies: ['babel-jest', 'bible-passage-reference-parser'],
-  ignoreBinaries: ['espeak-ng'],
+  ignoreBinaries: ['espeak-ng', 'taskset'],
   // ESLint checks imports, and knows the browser's .web.js twins.
   exclude: ['unresolved', 'duplicates'],
 };
