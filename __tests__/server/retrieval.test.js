@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {INDEX_FILE} from '../../content/ask/index/indexFile.js';
+import {readKeyPassages} from '../../content/ask/index/readers/keyPassages.js';
 import {entryDocuments} from '../../content/ask/index/readers/naves.js';
 import {VERSE_IDS} from '../../content/ask/index/verseOrder.js';
 import {rangesOverlap} from '../../logic/bible/verseIds.js';
@@ -66,6 +67,45 @@ test('finds off-topic questions and nonsense irrelevant', withIndex, () => {
     '',
   ]) {
     assert.equal(retrieve(question, 'en').relevant, false, question);
+  }
+});
+
+test(
+  'tells an errand from a question of life by more than its words',
+  withIndex,
+  () => {
+    for (const [locale, errand, ofLife] of [
+      ['en', 'how do you bake barley bread', 'I have no strength left'],
+      ['es', 'cómo cocinar un cordero', 'ya no tengo fuerzas'],
+      ['pt', 'como assar um cordeiro', 'não tenho mais forças'],
+      ['tl', 'paano mag-ihaw ng isda', 'wala na akong lakas'],
+      ['ko', '양고기 굽는 법', '더는 버틸 힘이 없어요'],
+      ['zh-Hans', '羊肉怎么烤', '我已经没有力量了'],
+    ]) {
+      assert.equal(retrieve(errand, locale).relevant, false, errand);
+      assert.ok(retrieve(ofLife, locale, {isPersonal: true}).relevant, ofLife);
+    }
+  },
+);
+
+test(
+  'spares a troubled parent the law of the rebellious son',
+  withIndex,
+  () => {
+    const question = 'my son is stubborn and will not obey';
+    const law = 'Deuteronomy 21:18-21';
+    assert.ok(finds(retrieve(question, 'en'), law));
+    assert.ok(!finds(retrieve(question, 'en', {isPersonal: true}), law));
+  },
+);
+
+test('keeps apart words that share a stem', withIndex, () => {
+  assert.ok(finds(retrieve('¿A quién visitó María?', 'es'), 'Luke 1:39-45'));
+});
+
+test('every key passage is in the Bible', () => {
+  for (const {text, links} of readKeyPassages()) {
+    assert.ok(links.every(Boolean), text.en);
   }
 });
 

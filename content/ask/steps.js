@@ -18,6 +18,6 @@ export default [
     optionalNeeds: TRANSLATIONS.filter(({editionOf}) => !editionOf).map(
       ({id}) => `bibles/${id}`,
     ),
-    data: [here('./guides'), here('./traditions')],
+    data: [here('./guides'), here('./traditions'), here('./index/keyPassages')],
   },
 ];

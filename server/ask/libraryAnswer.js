@@ -26,15 +26,17 @@ export const traditionParts = (tradition, scripture) =>
   tradition && linkParagraphs([tradition.title, ...tradition.note], scripture);
 
 /**
- * The passages that an answer may draw on, best first. The library's own lead,
- * since they were chosen to comfort or to be fair to each side. Someone who
- * asks from their own pain gets no others.
+ * The passages that an answer may draw on, best first. The library's own come
+ * before a search's, since they were chosen to comfort or to be fair to each
+ * side, and only a direct answer to an uncontested question goes ahead of
+ * them. Someone who asks from their own pain gets no others.
  */
 export function candidateRanges(evidence) {
-  const {named, retrieved, guide, tradition, isPersonal} = evidence;
+  const {named, direct, retrieved, guide, tradition, isPersonal} = evidence;
   const own = (guide ?? tradition)?.ranges ?? [];
   const isTender = isPersonal && (tradition || guide?.comforts);
-  const leading = isTender ? own : own.slice(0, OWN_PASSAGES);
+  const first = tradition ? [] : direct;
+  const leading = isTender ? own : [...first, ...own.slice(0, OWN_PASSAGES)];
   return [...named, ...leading, ...retrieved, ...own];
 }
 

@@ -36,8 +36,8 @@ const localize = (entry, locale, ...fields) =>
 
 /**
  * Gives `understand(question, preferredLocales, retriever)`: all that an
- * answer is made from: the `locale`, the `named` and `retrieved` KJV ranges,
- * and the library's `care`, `guide`, `tradition` and `leadIns` in that locale.
+ * answer is made from: the `locale`, the `named` and `retrieved` KJV ranges
+ * and those that are its `direct` answer, and the library's `care`, `guide`, `tradition` and `leadIns` in that locale.
  */
 export function createUnderstanding() {
   const library = loadLibrary();
@@ -56,22 +56,25 @@ export function createUnderstanding() {
     const locales = [locale, ...preferred];
     const {named, isOutsideCanon, rest} = readCitations(question, locales);
     const matched = match(rest, locale);
-    const guide =
-      named.length === 0 && !matched.isWorldly ? matched.guide : null;
+    const {hints, isPersonal} = matched;
     // "What does Romans 8:28 mean?" leaves nothing to search for.
-    const {passages, relevant} =
-      matched.isWorldly || (named.length > 0 && matched.hints.length === 0)
+    const found =
+      matched.isWorldly || (named.length > 0 && hints.length === 0)
         ? {relevant: false}
-        : retriever.retrieve(rest, locale, {hints: matched.hints});
-    const guessed =
-      relevant && named.length === 0 ? matched.likelyTradition : null;
+        : retriever.retrieve(rest, locale, {hints, isPersonal});
+    const relevant = found.relevant || (found.passages && matched.tradition);
+    const {passages = [], titled = []} = relevant ? found : {};
+    const isOpen = relevant && named.length + titled.length === 0;
+    const guide = isOpen ? matched.guide : null;
+    const guessed = isOpen ? matched.likelyTradition : null;
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
     return {
       locale,
       named,
       isOutsideCanon,
-      isPersonal: matched.isPersonal,
-      retrieved: relevant ? passages.map(({range}) => range) : [],
+      isPersonal,
+      direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,
+      retrieved: passages.map(({range}) => range),
       guide: localize(guide, locale, 'text'),
       tradition: localize(tradition, locale, 'title', 'common', 'note'),
       leadIns: Object.fromEntries(

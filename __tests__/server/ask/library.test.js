@@ -76,6 +76,26 @@ test(
   },
 );
 
+test(
+  'a simple fact or a famous name leads with its passage',
+  options,
+  async (t) => {
+    const {ask} = await askServer(t, {paid: true});
+    for (const [question, words] of [
+      ["Who was Moses' brother?", /your brother/],
+      ['Sino ang pumatay kay Goliath?', /David/],
+      ['¿Dónde murió Moisés?', /Moab|Nebo/],
+      ['O que são as bem-aventuranças?', /de espírito/],
+      ['팔복이 무엇인가요?', /가난한 자/],
+      ['摩西的姐姐是谁？', /米利暗/],
+      ['Where is the golden rule?', /do to others/],
+    ]) {
+      const {body} = await ask(question);
+      assert.match(body.passages[0].text, words, question);
+    }
+  },
+);
+
 test('a passage that the question names comes first', options, async (t) => {
   const {ask} = await askServer(t, {paid: true});
   for (const [question, reference, shown] of [

@@ -79,10 +79,7 @@ export default async function buildIndex({outDir, ...inputs}) {
   }
   for (const [name, documents] of Object.entries(collections)) {
     if (documents[0]?.links) {
-      file.addLinks(
-        name,
-        documents.map(({links}) => links),
-      );
+      file.addLinks(name, documents);
     }
   }
   for (const [name, byPlace] of Object.entries(verseFacts(material))) {

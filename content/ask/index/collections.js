@@ -1,9 +1,11 @@
 /**
- * What Ask searches. A collection is a list of documents `{parts, links}`:
- * `parts[language]` holds `[text, weight]` pairs, and `links` the verses that
- * the document points at. A collection without links has a document per verse.
+ * What Ask searches. A collection is a list of documents `{parts, links, asks}`:
+ * `parts[language]` holds `[text, weight]` pairs, `links` the verses that the
+ * document points at, and `asks` what it asks for, if it is a question. A
+ * collection without links has a document per verse.
  */
 import {readSections, readWordings} from './readers/bibles.js';
+import {readKeyPassages} from './readers/keyPassages.js';
 import {readLibrary} from './readers/library.js';
 import {readNaves} from './readers/naves.js';
 import {
@@ -17,6 +19,7 @@ import {
   readConfession,
   readQuestions,
 } from './readers/studyAids.js';
+import {askedFor} from './text/interrogatives.js';
 import {VERSE_IDS} from './verseOrder.js';
 
 const CONTEXT_WEIGHT = 0.3;
@@ -33,6 +36,7 @@ const toDocument = ({text, context, links}) => ({
     [context?.[language] ?? '', CONTEXT_WEIGHT],
   ]),
   links,
+  asks: askedFor(text.en ?? '', 'en'),
 });
 
 /** A language's translations are pooled, so that any one's wording is found. */
@@ -83,6 +87,7 @@ export async function readMaterial({sources, built, contentDir}) {
     questions: readIfPresent(sources['translation-questions'], readQuestions),
     commentary: readIfPresent(sources.mhcc, readCommentary),
     library: readLibrary(),
+    keyPassages: readKeyPassages(),
   };
   return {
     collections: {

@@ -9,7 +9,7 @@ const SCHEMA = `
     PRIMARY KEY (language, term)) WITHOUT ROWID;
   CREATE TABLE postings (language, term, collection, documents, strengths, shares);
   CREATE INDEX postings_by_term ON postings (language, term);
-  CREATE TABLE links (collection PRIMARY KEY, offsets, firsts, lasts, weights);
+  CREATE TABLE links (collection PRIMARY KEY, offsets, firsts, lasts, weights, asks);
   CREATE TABLE facts (name PRIMARY KEY, by_place);`;
 
 const pack = (Type, numbers) => Buffer.from(Type.from(numbers).buffer);
@@ -46,7 +46,8 @@ export function createIndexFile(outDir) {
         Buffer.from(posting.strengths),
         Buffer.from(posting.shares),
       ),
-    addLinks(collection, lists) {
+    addLinks(collection, documents) {
+      const lists = documents.map(({links}) => links);
       const links = lists.flat();
       let offset = 0;
       const column = (Type, name) =>
@@ -54,12 +55,13 @@ export function createIndexFile(outDir) {
           Type,
           links.map((link) => link[name]),
         );
-      inserter('links', 5).run(
+      inserter('links', 6).run(
         collection,
         pack(Uint32Array, [0, ...lists.map(({length}) => (offset += length))]),
         column(Uint16Array, 'first'),
         column(Uint16Array, 'last'),
         column(Float32Array, 'weight'),
+        Buffer.from(documents.map(({asks}) => asks)),
       );
     },
     addFact: (name, byPlace) =>
@@ -68,13 +70,14 @@ export function createIndexFile(outDir) {
   };
 }
 
-const unpackLinks = ({collection, offsets, firsts, lasts, weights}) => [
+const unpackLinks = ({collection, offsets, firsts, lasts, weights, asks}) => [
   collection,
   {
     offsets: unpack(Uint32Array, offsets),
     firsts: unpack(Uint16Array, firsts),
     lasts: unpack(Uint16Array, lasts),
     weights: unpack(Float32Array, weights),
+    asks,
   },
 ];
 

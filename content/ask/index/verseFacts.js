@@ -4,6 +4,11 @@ import {CHAPTER_AT, VERSE_COUNT} from './verseOrder.js';
 const ENDS_A_SENTENCE = /[.?!][\s'"’”)\]]*$/;
 const LONGEST_COUNTED_LINK = 6;
 
+/** Sentences, curses and threats, in the words of the English translations. */
+const SEVERE =
+  /\b(put to death|stoned?\b(?= (?:him|her|them|to|with))|cursed|accursed|woe|wrath|slaughter|slay|slain|kill|destroy|devour|cut off|punish|pestilence|plague|vengeance|abominat|whore|harlot|prostitut|hell\b|lake of fire)/i;
+const SEVERE_REACH = 3;
+
 /** How much short passages point at each verse: a logarithm from 0 to 1. */
 function renown(links) {
   const totals = new Float32Array(VERSE_COUNT);
@@ -45,6 +50,21 @@ function bonds(wordings, sections, votedLinks) {
   });
 }
 
+/** 1 where a verse is severe or leads up to one that is, in its chapter. */
+function severity(wordings) {
+  const isSevere = wordings.map(
+    ({en = []}) =>
+      en.filter((text) => SEVERE.test(text)).length > en.length / 2,
+  );
+  return isSevere.map((_, at) =>
+    Number(
+      isSevere
+        .slice(at, at + SEVERE_REACH + 1)
+        .some((is, step) => is && CHAPTER_AT[at + step] === CHAPTER_AT[at]),
+    ),
+  );
+}
+
 export function verseFacts({collections, wordings, votes, crossReferences}) {
   const linksOf = (documents) => documents.flatMap(({links}) => links);
   return {
@@ -54,6 +74,7 @@ export function verseFacts({collections, wordings, votes, crossReferences}) {
       ...linksOf(collections.proofs),
       ...linksOf(collections.library),
     ]),
+    severity: severity(wordings),
     bonds: bonds(wordings, collections.sections, linksOf(collections.topics)),
   };
 }

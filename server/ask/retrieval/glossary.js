@@ -1,8 +1,9 @@
 /**
  * Today's words, which the old Bibles lack. A glossary's line is one subject:
- * `English, synonyms > the Bible's words | es | pt | tl | ko | zh`.
+ * `English, synonyms > the Bible's words | es | pt | tl | ko | zh`. In the
+ * glossary of passages' names, references stand after the `>`.
  */
-import {readFileSync} from 'node:fs';
+import {rangesIn, readTable} from '../../../content/ask/index/tables.js';
 import {
   foldText,
   isStopWord,
@@ -12,28 +13,25 @@ import {
   termsOfWord,
 } from '../../../content/ask/index/text/terms.js';
 
-const GLOSSARIES = ['life', 'faith', 'plain', 'elsewhere'];
+const GLOSSARIES = ['passages', 'life', 'faith', 'plain', 'elsewhere'];
 
 /** Shorter stems join unrelated words, such as "casa" and "casarse". */
 const SHORTEST_SAFE_STEM = 5;
 
 function readEntries(glossary) {
-  const file = `../../../content/ask/index/glossary/${glossary}.txt`;
-  return readFileSync(new URL(file, import.meta.url), 'utf8')
-    .split('\n')
-    .filter((line) => line && !line.startsWith('#'))
-    .map((line) => {
-      const [english, ...others] = line.split('|');
-      const [names, inScripture = ''] = english.split('>');
-      const [name, ...synonyms] = names.split(',');
-      return {
-        glossary,
-        name: termsOf(name, 'en'),
-        synonyms: termsOf(synonyms.join(), 'en'),
-        inScripture: termsOf(inScripture, 'en'),
-        phrases: [names, ...others],
-      };
-    });
+  return readTable(`glossary/${glossary}.txt`).map(([english, ...others]) => {
+    const [names, inScripture = ''] = english.split('>');
+    const [name, ...synonyms] = names.split(',');
+    const isPassage = glossary === 'passages';
+    return {
+      glossary,
+      name: termsOf(name, 'en'),
+      synonyms: termsOf(synonyms.join(), 'en'),
+      inScripture: isPassage ? [] : termsOf(inScripture, 'en'),
+      ranges: isPassage ? rangesIn(inScripture) : [],
+      phrases: [names, ...others],
+    };
+  });
 }
 
 const phrasesOf = (entries, language) =>
@@ -71,6 +69,7 @@ function spacedFinder(phrases, language) {
   const keyed = phrases
     .map(({entry, words}) => ({
       entry,
+      spelling: words.join(' '),
       keys: words.map((word) => keyOf(word, language)),
     }))
     .sort((a, b) => b.keys.length - a.keys.length);
@@ -82,10 +81,18 @@ function spacedFinder(phrases, language) {
     }));
     const pieces = [];
     for (let at = 0; at < tokens.length;) {
-      const found = keyed.find(({keys}) => endOfPhrase(keys, tokens, at));
-      const end = found ? endOfPhrase(found.keys, tokens, at) : at + 1;
-      const words = tokens.slice(at, end).map(({word}) => word);
-      pieces.push({text: words.join(' '), entry: found?.entry});
+      const fitting = keyed.filter(({keys}) => endOfPhrase(keys, tokens, at));
+      const end = fitting[0]
+        ? endOfPhrase(fitting[0].keys, tokens, at)
+        : at + 1;
+      const text = tokens
+        .slice(at, end)
+        .map(({word}) => word)
+        .join(' ');
+      // Entries may share a stem, as "kill" and "murder" do in Filipino.
+      const found =
+        fitting.find(({spelling}) => spelling === text) ?? fitting[0];
+      pieces.push({text, entry: found?.entry});
       at = end;
     }
     return pieces;

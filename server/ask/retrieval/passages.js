@@ -39,7 +39,7 @@ function grow(place, {scores, bonds, taken}) {
   return {first, last};
 }
 
-/** Passages `{range, score}`, best first, favouring different chapters. */
+/** Passages `{range, score, place}`, best first, favouring different chapters. */
 export function choosePassages(scores, bonds) {
   let candidates = highest(scores, CANDIDATES).map((place) => ({
     place,
@@ -58,6 +58,7 @@ export function choosePassages(scores, bonds) {
     passages.push({
       range: verseRange(VERSE_IDS[first], VERSE_IDS[last]),
       score,
+      place,
     });
     candidates = candidates
       .filter((other) => !taken.has(other.place))

@@ -1,6 +1,7 @@
 import {termsOf} from '../../../content/ask/index/text/terms.js';
 
 const HINT_CHANCE = 0.3;
+const TITLE_SHARE = 0.55;
 const FIT_EXPONENT = 0.7;
 
 /** The part of a word's weight that its own language decides. */
@@ -44,6 +45,7 @@ function toConcept(index, language, word) {
     uses: english.uses,
     isName: english.isName,
     glossary: word.glossary,
+    ranges: word.ranges ?? [],
   };
 }
 
@@ -73,4 +75,11 @@ export function buildQuery(index, words, language, hints) {
     asked,
     concepts: searchable.map((one) => ({...one, weight: one.weight / total})),
   };
+}
+
+/** The passages whose name is most of what the question says. */
+export function titledRanges(concepts) {
+  const {ranges = []} = concepts.find((one) => one.ranges.length > 0) ?? {};
+  const title = concepts.filter((one) => one.ranges === ranges);
+  return sum(title.map(({weight}) => weight)) >= TITLE_SHARE ? ranges : [];
 }

@@ -1,93 +1,53 @@
 /** Gives every verse one score, a weighted sum of the kinds of evidence. */
-import {CHAPTER_AT, linkTo} from '../../../content/ask/index/verseOrder.js';
-import {highest, newScores} from './scores.js';
+import {newScores} from './scores.js';
 
-/** Fitted by logistic regression on labelled questions, then rounded. */
+/**
+ * The weights for a question of life or faith, and for one that names someone
+ * or somewhere in the Bible. Fitted on labelled questions, then rounded.
+ */
 const WEIGHTS = {
-  verses: 1,
-  nearby: 5.3,
-  chapter: 4.8,
-  subjects: 7.3,
-  topics: 0.4,
-  naves: 1.5,
-  sections: 4.4,
-  questions: 4.5,
-  proofs: 2.2,
-  commentary: 2,
-  library: 0.7,
-  hinted: 3.3,
-  popularity: 2.5,
-  citedness: 2.1,
+  verses: [3.5, 3.7],
+  nearby: [6, 7.3],
+  chapter: [2.2, 4.8],
+  subjects: [4.3, 3.5],
+  topics: [0.9, 0.3],
+  topicsClose: [0.7, 0.4],
+  naves: [1.3, 0.9],
+  sections: [2.3, 2.8],
+  questions: [0.7, 0.4],
+  questionsClose: [3.7, 6.6],
+  proofs: [0.7, 0.6],
+  proofsClose: [1, 0.4],
+  commentary: [1.2, 2.5],
+  library: [0.4, 0],
+  keyPassages: [5, 3.1],
+  keyPassagesClose: [3.7, 4.1],
+  hinted: [2.9, 2.5],
+  titled: [6, 6],
+  popularity: [1.6, 0.4],
+  citedness: [0.5, 0],
 };
 
-/** Collections of titles, where a title is better for having no other words. */
-const TITLES = ['topics', 'naves', 'sections'];
-const COVER_EXPONENT = 0.3;
-const LENGTH_EXPONENT = 0.2;
-const DOCUMENTS_FOLLOWED = 80;
-const LATER_HINTED_PASSAGE = 0.95;
+/** Added for someone who speaks of their own life: loved verses, no threats. */
+const GENTLENESS = {popularity: 1.5, keyPassages: 1.5, severity: -6};
 
-/** Links add up as squares, so that many weak ones don't beat a strong one. */
-function scoreLinks(links) {
-  const squares = newScores();
-  for (const {first, last, weight} of links) {
-    const square = (weight / (last - first + 1) ** LENGTH_EXPONENT) ** 2;
-    for (let place = first; place <= last; place++) {
-      squares[place] += square;
-    }
-  }
-  return squares.map(Math.sqrt);
+function weightsFor(concepts, isPersonal) {
+  const isStory = concepts.some(({isName}) => isName);
+  return [
+    ...Object.entries(WEIGHTS).map(([name, [ofLife, ofStory]]) => [
+      name,
+      isStory ? ofStory : ofLife,
+    ]),
+    ...(isPersonal && !isStory ? Object.entries(GENTLENESS) : []),
+  ];
 }
 
-/** The links of a collection's best documents, weighed by their scores. */
-function* bestLinks(
-  name,
-  {offsets, firsts, lasts, weights},
-  {matched, covered},
-) {
-  const scores = TITLES.includes(name)
-    ? matched.map(
-        (score, at) =>
-          score && score * Math.min(1, covered[at]) ** COVER_EXPONENT,
-      )
-    : matched;
-  for (const document of highest(scores, DOCUMENTS_FOLLOWED)) {
-    for (let at = offsets[document]; at < offsets[document + 1]; at++) {
-      yield {
-        first: firsts[at],
-        last: lasts[at],
-        weight: scores[document] * weights[at],
-      };
-    }
-  }
-}
-
-const hintedLinks = (hints) =>
-  hints
-    .flatMap(({ranges, weight}) =>
-      ranges.map((range, rank) =>
-        linkTo(range, weight * LATER_HINTED_PASSAGE ** rank),
-      ),
-    )
-    .filter(Boolean);
-
-export function rankVerses(index, tallies, hints) {
-  const evidence = {
-    verses: tallies.verses.matched,
-    nearby: tallies.nearby.matched,
-    subjects: tallies.subjects.matched,
-    chapter: CHAPTER_AT.map((chapter) => tallies.chapter.matched[chapter]),
-    hinted: scoreLinks(hintedLinks(hints)),
-    popularity: index.facts.popularity,
-    citedness: index.facts.citedness,
-  };
-  for (const [name, links] of Object.entries(index.links)) {
-    evidence[name] = scoreLinks(bestLinks(name, links, tallies[name]));
-  }
+export function rankVerses(evidence, concepts, isPersonal) {
   const scores = newScores();
-  for (const [name, values] of Object.entries(evidence)) {
-    const weight = WEIGHTS[name];
-    for (let place = 0; place < scores.length; place++) {
+  for (const [name, weight] of weightsFor(concepts, isPersonal)) {
+    // A source that couldn't be had gives no evidence.
+    const values = evidence[name] ?? [];
+    for (let place = 0; place < values.length; place++) {
       scores[place] += weight * values[place];
     }
   }

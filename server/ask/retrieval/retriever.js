@@ -1,36 +1,61 @@
 import {openIndexFile} from '../../../content/ask/index/indexFile.js';
+import {askedFor} from '../../../content/ask/index/text/interrogatives.js';
 import {languageOf} from '../../../content/ask/index/text/terms.js';
+import {gatherEvidence, isDirect} from './evidence.js';
+import {openExamples} from './examples.js';
 import {openGlossary} from './glossary.js';
 import {matchConcepts} from './matching.js';
 import {choosePassages} from './passages.js';
-import {buildQuery} from './query.js';
+import {buildQuery, titledRanges} from './query.js';
 import {rankVerses} from './ranking.js';
 import {confidenceIn, LEAST_CONFIDENCE} from './relevance.js';
+import {readSignals} from './signals.js';
 import {readWords} from './words.js';
+
+const NOTHING = {passages: [], titled: [], relevant: false, confidence: 0};
 
 /**
  * Opens the index that the step `ask/index` builds, and throws if it is absent.
  *
- * `retrieve` gives `{passages: [{range, score}], relevant, confidence}`, best
- * first and in KJV numbering. `hints` are `[{topics, ranges, weight}]`: English
- * headings and passages of a subject that the question is known to be about.
+ * `retrieve` gives `{passages: [{range, score, isDirect}], titled,
+ * relevant, confidence}`, best first and in KJV numbering. `isDirect` marks a passage
+ * that is known by the question's very words, and `titled` holds those that it
+ * calls by name, as "the Beatitudes".
+ *
+ * `hints` are `[{topics, ranges,
+ * weight}]`: English headings and passages of a subject that the question is
+ * known to be about. `isPersonal` says that the asker speaks of themselves.
  */
 export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
   const cutByGlossary = openGlossary();
+  const weighWording = openExamples();
 
-  function retrieve(question, locale, {hints = []} = {}) {
+  function retrieve(question, locale, {hints = [], isPersonal = false} = {}) {
     const language = languageOf(locale);
     const words = readWords({index, cutByGlossary}, question, language);
     const {asked, concepts} = buildQuery(index, words, language, hints);
     if (concepts.length + hints.length === 0) {
-      return {passages: [], relevant: false, confidence: 0};
+      return NOTHING;
     }
     const tallies = matchConcepts(index, concepts, language);
-    const scores = rankVerses(index, tallies, hints);
-    const confidence = confidenceIn(question, asked, hints);
+    const asks = askedFor(question, language);
+    const evidence = gatherEvidence(index, tallies, {hints, concepts, asks});
+    const scores = rankVerses(evidence, concepts, isPersonal);
+    const confidence = confidenceIn({
+      ...readSignals(index, {question, asked, hints, evidence}),
+      wording: weighWording(question, language),
+      isPersonal,
+    });
     return {
-      passages: choosePassages(scores, index.facts.bonds),
+      passages: choosePassages(scores, index.facts.bonds).map(
+        ({range, score, place}) => ({
+          range,
+          score,
+          isDirect: isDirect(evidence, place),
+        }),
+      ),
+      titled: titledRanges(concepts),
       relevant: confidence >= LEAST_CONFIDENCE,
       confidence,
     };

@@ -24,3 +24,23 @@ export function koreanTerms(word) {
     ? [word[0], ...pairsOf(word.slice(0, 2))]
     : pairsOf(stem);
 }
+
+/** Vowels that an ending has merged with, as jamo: 바꾸 + 었 is 바꿨. */
+const UNMERGED = {'\u116a': '\u1169', '\u116f': '\u116e', '\u1167': '\u1175'};
+const LAST_VOWEL = /([\u1161-\u1175])[\u11a8-\u11c2]?$/;
+
+/**
+ * What the stem of an unknown word may be, longest first: each of its
+ * beginnings, less what an ending has left in the last syllable.
+ */
+export const koreanStems = (word) =>
+  [...word]
+    .map((_, at) =>
+      word
+        .slice(0, at + 1)
+        .normalize('NFD')
+        .replace(LAST_VOWEL, (__, vowel) => UNMERGED[vowel] ?? vowel)
+        .normalize('NFC'),
+    )
+    .slice(1)
+    .reverse();

@@ -34,7 +34,7 @@ export const STOP_WORDS = {
     segun ser sera seran si sido significa sin sino sobre somos son soy su sus
     tambien tan te tenemos tener tengo ti tiene tienen toda todas todo todos tu
     tus u un una unas uno unos usted ustedes versiculo versiculos vosotros
-    vuestra vuestro vuestros y ya yo`),
+    vuestra vuestro vuestros y ya yo tenia tenian tuve tuvieron tuvo va voy`),
   pt: wordSet(`
     a acerca acordo ainda algo alguem algum alguma algumas alguns ao aos aquela
     aquele aqueles aquilo as assim ate biblia biblico cada coisa coisas com como
@@ -48,7 +48,8 @@ export const STOP_WORDS = {
     posso pra quais qual quando quantas quanto quantos que quem realmente sao se
     seja sem ser sera serao seu seus significa sobre somos sou sua suas tambem
     tao te tem temos tenho ter teu teus ti tinha toda todas todo todos tu tua
-    tuas um uma versiculo versiculos voce voces vos vossa vosso vossos`),
+    tuas um uma versiculo versiculos voce voces vos vossa vosso vossos teve
+    tinham tive tiveram vai vou`),
   tl: wordSet(`
     akin aking ako akong alin aling amin aming ang ano anong anu at atin ating
     ay ayon ba baga bakit bang bawat biblia bibliya daw dahil dapat din dito
@@ -74,9 +75,9 @@ export const KOREAN_STOP_WORD = new RegExp(
 /** Chinese has no spaces, so these are cut out wherever they stand. */
 export const CHINESE_STOP_WORDS = new RegExp(
   [
-    '为什么|是什么|什么样|什么|怎么样|怎么办|怎么|怎样|如何|为何|哪里|哪些|哪个|多少|是否|是不是|能不能|可不可以|有没有',
+    '为什么|是什么|什么样|什么|怎么样|怎么办|怎么|怎样|如何|为何|哪里|哪些|哪个|哪位|哪儿|该不该|多少|是否|是不是|能不能|可不可以|有没有',
     '圣经|经文|关于|对于|根据|请问|意思|意味着|应该|应当|可以|到底|究竟|真的|一个|一些|这个|那个|这些|那些|这样|因为|所以|如果|但是|时候',
-    '[我你他她它]们?|[的了吗呢吧啊着是在这那就都也还很又被把与谁该说]',
+    '[我你他她它]们?|[的了吗呢吧啊着是在这那就都也还很又被把与谁该说个哪]',
   ].join('|'),
   'g',
 );

@@ -15,10 +15,13 @@ const WORD = /[a-z0-9]+|[가-힣]+|[\u3400-\u9fff]+|\p{L}+/gu;
 
 export const isLatin = (word) => /^[a-z0-9]/.test(word);
 
+/** One stem may join "María" and "mar", so the form is kept too, marked. */
+const formAndStem = (stem) => (word) => [`${word}.`, stem(word)];
+
 const TERMS_OF_WORD = {
   en: (word) => [englishStem(word)],
-  es: (word) => [spanishStem(word)],
-  pt: (word) => [portugueseStem(word)],
+  es: formAndStem(spanishStem),
+  pt: formAndStem(portugueseStem),
   tl: tagalogTerms,
   ko: (word) => (isLatin(word) ? [word] : koreanTerms(word)),
   zh: (word) => (isLatin(word) ? [word] : [...word, ...pairsOf(word)]),

@@ -1,0 +1,52 @@
+/**
+ * The signs that a question is one for the Bible. They rest on the Bibles and
+ * on our own writing, so they hold whichever other sources the index has.
+ */
+const NAMES_THE_BIBLE = /b[ií]bl[eií]|성경|[圣聖][经經]/i;
+
+/** A word in fewer documents than this may be there by accident. */
+const LEAST_USES = 4;
+
+/** The collections whose words are those of people who ask. */
+const OWN_WRITING = ['library', 'keyPassages'];
+
+const mean = (numbers) =>
+  numbers.reduce((a, b) => a + b, 0) / (numbers.length || 1);
+
+const most = (scores) => scores.reduce((a, b) => (b > a ? b : a), 0);
+
+const isKnown = ({glossary, uses, isName}) =>
+  glossary ? glossary !== 'elsewhere' : isName || uses >= LEAST_USES;
+
+/** "Forgive" and "oven" are both in the Bible, but people ask about only one. */
+function familiarity(index, {english}) {
+  const likeliest = english.find(({fit}) => fit === 1);
+  const postings = likeliest ? index.postings('en', likeliest.term) : [];
+  return Math.log1p(
+    postings
+      .filter(({collection}) => OWN_WRITING.includes(collection))
+      .reduce((count, {documents}) => count + documents.length, 0),
+  );
+}
+
+/** Each sign by name, as a number. `asked` has a concept for each word. */
+export function readSignals(index, {question, asked, hints, evidence}) {
+  const has = (name) => asked.some(({glossary}) => glossary === name);
+  const known = mean(asked.map(isKnown));
+  const names = asked.filter(({isName}) => isName).length;
+  // The fewer the words, the likelier a text is to have them all by chance.
+  const reach = known * Math.log1p(Math.min(asked.length, 4));
+  const letters = question.toLowerCase().replace(/\P{L}/gu, '');
+  return {
+    familiarity: mean(asked.map((word) => familiarity(index, word))),
+    hasUnknownWord: known < 1,
+    namesFaith: has('faith') || has('passages'),
+    repeatsItself: letters.length >= 4 && /^(.+)\1+$/u.test(letters),
+    namesTheBible: NAMES_THE_BIBLE.test(question),
+    bibleNames: Math.min(names, 2),
+    mentionsGuide: hints.length > 0,
+    isOnGuide: hints.some(({weight}) => weight >= 1),
+    fitsVerse: reach * most(evidence.verses) ** 3,
+    fitsKeyPassage: reach * Math.min(1, most(evidence.keyPassagesClose)),
+  };
+}
