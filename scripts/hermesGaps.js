@@ -15,11 +15,13 @@ export const LACKED_MEMBERS = {
   ],
   Map: ['groupBy'],
   Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
   globalThis: ['crypto'],
 };
 
 /** Methods, on whatever object. */
-export const LACKED_METHODS = ['toSorted'];
+export const LACKED_METHODS = ['getOrInsert', 'toBase64', 'toHex', 'toSorted'];
 
 const HERMES_GLOBALS = `
   AggregateError Array ArrayBuffer BigInt BigInt64Array BigUint64Array Boolean

@@ -13,8 +13,9 @@ import {testIfBuilt} from '../support/app/testIfBuilt';
 withServer();
 
 const settings = {defaultTranslationId: 'kjv'};
-// React Navigation's stack and react-native-modal still use it.
-const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+// React Navigation's stack uses the first; the second is about a slow machine.
+const LIBRARY_WARNING =
+  /^(InteractionManager has been deprecated|\w+InvariantMiddleware took)/;
 
 let complaints;
 beforeEach(() => {

@@ -4,7 +4,7 @@ export const remindersAreSupported = false;
 
 export const notificationPermission = async () =>
   window.Notification?.permission === 'denied' ? 'denied' : 'undecided';
-export const askNotificationPermission = notificationPermission;
+export const askNotificationPermission = () => notificationPermission();
 
 export async function openNotificationSettings() {}
 export async function scheduleReminders() {}

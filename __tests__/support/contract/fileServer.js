@@ -2,10 +2,14 @@ import {createHash} from 'node:crypto';
 
 import Database from 'better-sqlite3';
 
+import {addSearchIndex} from '../../../content/bibles/searchIndex.js';
 import {sampleMp3} from '../audioSample.js';
 
 const bible = new Database();
-bible.exec("CREATE TABLE verses (text); INSERT INTO verses VALUES ('태초에')");
+bible.exec(`
+  CREATE TABLE verses (id INTEGER PRIMARY KEY, end_verse, text);
+  INSERT INTO verses VALUES (1001001, NULL, '태초에 하나님이')`);
+addSearchIndex(bible, 'krv');
 
 const FILES = {
   bible: bible.serialize(),

@@ -1,5 +1,6 @@
 import * as audioFiles from '../../../data/device/audioFiles';
 import * as bibleFiles from '../../../data/device/bibleFiles';
+import {searchBible} from '../../../data/device/bibleSearch';
 import * as keychain from '../../../data/device/keychain';
 import {openDatabase} from '../../../data/device/sqlite';
 import {abortedSignal, liveSignal, outcomeOf} from './outcomes';
@@ -72,7 +73,7 @@ export default {
         await bibleFiles.removeBibleFile('a.bible');
         return [listed, rows, write, await bibleFiles.listBibleFiles()];
       },
-      gives: [['a.bible'], [{text: '태초에'}], 'storage_failed', []],
+      gives: [['a.bible'], [{text: '태초에 하나님이'}], 'storage_failed', []],
     },
     'a download that fails says why, and stores nothing': {
       async run({bible}) {
@@ -95,6 +96,28 @@ export default {
         'storage_failed',
         [],
       ],
+    },
+  },
+
+  bibleSearch: {
+    'finds words in a download': {
+      async run({bible}) {
+        await download('c.bible', bible);
+        const database = await bibleFiles.openBibleFile('c.bible');
+        const search = (query) =>
+          searchBible(database, 'krv', query, {offset: 0, limit: 5});
+        const [found, absent] = [
+          await search('하나님이'),
+          await search('목자'),
+        ];
+        await database.close();
+        await bibleFiles.removeBibleFile('c.bible');
+        return [
+          found.results.map(({verse, matches}) => [verse, matches]),
+          absent.total,
+        ];
+      },
+      gives: [[[1, [[4, 8]]]], 0],
     },
   },
 
