@@ -21,6 +21,7 @@ import {
   selectDownloads,
 } from '../../data/store/downloads';
 import {loadVerses} from '../../data/store/scripture';
+import {BIBLE_FORMAT_VERSION} from '../../logic/bible/reading';
 
 const FOLDER = join(DocumentDirectoryPath, 'bibles');
 const FIRST_VERSE = {start: 1_001_001, end: 1_001_001};
@@ -44,11 +45,12 @@ const offerOf = (id, bytes) => ({
   hasAudio: 'none',
   licence: 'public-domain',
   attribution: '',
+  formatVersion,
   sizeBytes: bytes.length,
   sha256: createHash('sha256').update(bytes).digest('hex'),
 });
 
-let file, send, store;
+let file, formatVersion, send, store;
 
 const server = createServer((request, reply) => {
   if (request.url === '/translations') {
@@ -84,6 +86,7 @@ beforeEach(async () => {
   file = bibleSaying(`Old ${expect.getState().currentTestName}`);
   send = (reply) => reply.end(file);
   disk.freeSpace = 1e12;
+  formatVersion = BIBLE_FORMAT_VERSION;
   store = await startStore();
   await download('kjv');
   file = bibleSaying('New');
@@ -130,6 +133,13 @@ test.each([
     await hasFiles(1);
   },
 );
+
+test('a Bible in a newer format is refused, and the old one opens', async () => {
+  formatVersion += 1;
+  await download('kjv');
+  expect(downloads().transfers.kjv).toEqual({error: 'bible_too_new'});
+  expect(await firstVerse('kjv')).toMatch(/^Old/);
+});
 
 test('cancelling one download lets the other finish', async () => {
   send = (reply, url) =>

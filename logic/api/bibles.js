@@ -19,6 +19,7 @@ export const translationsSchema = z.array(
     name: z.string(),
     script: z.enum(['latin', 'hangul', 'hans', 'hant']),
     hasAudio: z.enum(['full', 'partial', 'none']),
+    formatVersion: z.int(),
     sizeBytes: z.int(),
     sha256: z.string(),
     licence: z.string(),

@@ -78,9 +78,9 @@ export function createBibleLibrary(content) {
     list: () =>
       Promise.all(
         TRANSLATIONS.filter(({id}) => has(id)).map(async (translation) => {
-          const {sizeBytes, sha256} = describe(translation.id);
+          const {formatVersion, sizeBytes, sha256} = describe(translation.id);
           const hasAudio = await audioCoverage(translation.id);
-          return {...translation, sizeBytes, sha256, hasAudio};
+          return {...translation, formatVersion, sizeBytes, sha256, hasAudio};
         }),
       ),
 

@@ -10,6 +10,7 @@ import {
 } from 'redux-saga/effects';
 
 import {AppError} from '../../../logic/AppError';
+import {BIBLE_FORMAT_VERSION} from '../../../logic/bible/reading';
 import {bibleFileUrl, fetchTranslations} from '../../api/bibles';
 import {bibleFileName, discardBibleFile} from '../../database/bibles';
 import {downloadBibleFile, listBibleFiles} from '../../device/bibleFiles';
@@ -64,13 +65,17 @@ function* transfer(offer) {
 
 function* download(id) {
   try {
-    yield put(offersLoaded(yield call(fetchTranslations)));
-    const {offered} = yield select(selectDownloads);
-    if (!offered[id]) {
+    const offers = yield call(fetchTranslations);
+    yield put(offersLoaded(offers));
+    const offer = offers.find((translation) => translation.id === id);
+    if (!offer) {
       throw new AppError('translation_unavailable');
     }
-    const {sizeBytes, sha256} = offered[id];
-    yield call(transfer, offered[id]);
+    const {formatVersion, sizeBytes, sha256} = offer;
+    if (formatVersion > BIBLE_FORMAT_VERSION) {
+      throw new AppError('bible_too_new');
+    }
+    yield call(transfer, {id, sizeBytes, sha256});
     const downloadedAt = new Date().toISOString();
     yield put(downloadFinished({id, sizeBytes, sha256, downloadedAt}));
   } catch (error) {
