@@ -1,7 +1,7 @@
 import {searchTextOf} from '../../logic/journal/search';
 import {fromWire} from '../../logic/references/wire';
 import {toLists} from '../../logic/sync/collections';
-import {userDatabase} from './userDatabase';
+import {discardUserDatabase, userDatabase} from './userDatabase';
 
 const ROWS_PER_STATEMENT = 200;
 
@@ -37,6 +37,8 @@ function* statementsFor(table, records) {
 
 /** The device's copies of the synced records, as logic/sync/replica uses them. */
 export const copies = {
+  discard: discardUserDatabase,
+
   async readState() {
     const database = await userDatabase();
     const sql = 'SELECT owner, cursor, editCount FROM syncState';

@@ -1,3 +1,4 @@
+import {exists, unlink} from '@dr.pogodin/react-native-fs';
 import {open} from '@op-engineering/op-sqlite';
 
 import {AppError} from '../../logic/AppError';
@@ -31,3 +32,11 @@ export async function openDatabase(name, options = {}) {
     close: async () => database.close(),
   };
 }
+
+export const removeDatabase = (name) =>
+  stored(async () => {
+    const path = `${DATABASES.path}/${name}`;
+    if (await exists(path)) {
+      await unlink(path);
+    }
+  });

@@ -8,3 +8,5 @@ export async function openDatabase(name, {readOnly} = {}) {
     close: () => callWorker('close', name),
   };
 }
+
+export const removeDatabase = (name) => callWorker('remove', name);

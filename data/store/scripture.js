@@ -3,10 +3,11 @@ import {chapterKey} from '../../logic/bible/places';
 import {readChapter, readVerses} from '../../logic/bible/reading';
 import {fetchChapter, fetchSearch, fetchVerses} from '../api/bibles';
 import {storedBible} from '../database/bibles';
+import {isDamage} from '../database/damage';
 import {searchBible} from '../device/bibleSearch';
 import {downloadLost, selectInstalled} from './downloads';
 
-const DAMAGE = /malformed|corrupt|not a database|unable to open|CANTOPEN/i;
+const MISSING_FILE = /unable to open|CANTOPEN/i;
 
 /** Reads the device's copy where there is one, and else asks the server. */
 const fromBible =
@@ -16,7 +17,7 @@ const fromBible =
       try {
         return await onDevice(await storedBible(download));
       } catch (error) {
-        if (DAMAGE.test(error.message)) {
+        if (isDamage(error) || MISSING_FILE.test(error.message)) {
           dispatch(downloadLost(translationId));
         }
       }

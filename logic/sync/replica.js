@@ -1,5 +1,5 @@
 import {AppError} from '../AppError.js';
-import {eraseIfDeleted} from './collections.js';
+import {COLLECTION_NAMES, eraseIfDeleted} from './collections.js';
 import {
   isMember,
   isRecord,
@@ -16,8 +16,8 @@ const GUEST = 'guest';
 
 /**
  * The device's side of sync. `storage` is async-storage. `copies` holds one
- * owner's records: `readState()`, `readAfter(collection, id, limit)`, and
- * `write(changes, state, {wipe})`, which is all or nothing. `send` posts a
+ * owner's records: `readState()`, `readAfter(collection, id, limit)`,
+ * `discard()` and `write(changes, state, {wipe})`, which is all or nothing. `send` posts a
  * request, and `onChange` hears of each change.
  */
 export function createReplica({storage, copies, send, now, newId, onChange}) {
@@ -205,6 +205,15 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
         await shelf?.clear();
         await switchTo(GUEST);
         await alignCopies();
+      }),
+
+    /** Starts the copies anew from the queue; the next sync brings the rest. */
+    recopy: () =>
+      forOwner(async () => {
+        await copies.discard();
+        await switchTo(shelf.owner);
+        await alignCopies();
+        announce(COLLECTION_NAMES.map((collection) => ({collection})));
       }),
 
     /** Resolves once the copies are the present owner's and may be read. */

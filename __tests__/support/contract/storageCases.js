@@ -2,7 +2,7 @@ import * as audioFiles from '../../../data/device/audioFiles';
 import * as bibleFiles from '../../../data/device/bibleFiles';
 import {searchBible} from '../../../data/device/bibleSearch';
 import * as keychain from '../../../data/device/keychain';
-import {openDatabase} from '../../../data/device/sqlite';
+import {openDatabase, removeDatabase} from '../../../data/device/sqlite';
 import {abortedSignal, liveSignal, outcomeOf} from './outcomes';
 
 const WRONG_HASH = '0'.repeat(64);
@@ -45,6 +45,17 @@ export default {
       },
       gives: [7, 0.5, '🙏é', null, 1_800_000_000_000, [1, 255], 'integer'],
     },
+    'a removed database opens empty': {
+      async run() {
+        const before = await openDatabase('removed.db');
+        await before.all('CREATE TABLE gone (id)');
+        await before.close();
+        await removeDatabase('removed.db');
+        const after = await openDatabase('removed.db');
+        return after.all('SELECT name FROM sqlite_master');
+      },
+      gives: [],
+    },
     'stores all of a batch or none': {
       async run() {
         const database = await openDatabase('batch.db');
@@ -57,6 +68,23 @@ export default {
         ];
       },
       gives: ['storage_failed', [], 'storage_failed'],
+    },
+  },
+
+  bibleSearch: {
+    'finds the verses and marks the words': {
+      async run({indexedBible}) {
+        await download('indexed.bible', indexedBible);
+        const bible = await bibleFiles.openBibleFile('indexed.bible');
+        const {results, total} = await searchBible(bible, 'web', 'SHEPHERD', {
+          books: [40, 66],
+        });
+        await bible.close();
+        await bibleFiles.removeBibleFile('indexed.bible');
+        const [{book, matches, text}] = results;
+        return [total, book, text.slice(...matches[0])];
+      },
+      gives: [1, 43, 'shepherd'],
     },
   },
 
