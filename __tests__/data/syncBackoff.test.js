@@ -1,4 +1,5 @@
 import {postSync} from '../../data/api/sync';
+import {userDatabase} from '../../data/database/userDatabase';
 import {reconnected} from '../../data/store/appStatus';
 import {sessionOpened} from '../../data/store/session';
 import {AppError} from '../../logic/AppError';
@@ -34,6 +35,8 @@ const signedIn = sessionOpened({id: 'reader', email: 'reader@example.org'});
 
 beforeEach(async () => {
   store = await startStore();
+  // Opening it waits for the disk, which the fake clock would outrun.
+  await userDatabase();
   jest.useFakeTimers();
   serverIs('down');
 });
