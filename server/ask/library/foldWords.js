@@ -6,7 +6,8 @@ export const toSimplified = Converter({from: 'tw', to: 'cn'});
 
 /** Words in one spelling, between single spaces; "Can't" is "cant". */
 export const foldWords = (text) =>
-  toSimplified(foldLetters(text))
+  foldLetters(text)
+    .replace(/\p{Script=Han}+/gu, toSimplified)
     .replace(/甚么/g, '什么')
     .replace(/['’`\p{Cf}]/gu, '')
     .replace(/[^\p{L}\p{N}%]+/gu, ' ')

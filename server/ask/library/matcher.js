@@ -10,6 +10,12 @@ const ROOM = {none: 0, impersonal: 1, personal: 9};
 const MOOD_SHARE = 0.3;
 const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
 const MAX_GUIDE_HINTS = 3;
+/** The likeness to a note that is as good as a cue, and that is worth a guess. */
+const LIKENESS = {sure: 1.5, besideGuide: 1, likely: 0.6};
+/** A dispute is mostly raised by a yes-or-no question. */
+const OTHER_FORMS_SHARE = 0.55;
+const ASKS =
+  /[?？¿吗嗎呢]|[나가까]요|[니습]까|^(?:is|are|do|does|can|should|may|will) | ba(?:ng)? /i;
 
 /** Filipino is often written with English words in it. */
 const READ_AS = {tl: ['tl', 'en'], 'zh-Hant': ['zh-Hans']};
@@ -43,6 +49,14 @@ function isAbout({texts, isNamed, isPassing}, words, wording) {
   return others <= ROOM.none;
 }
 
+/** A guess needs more in a story, or beside a guide. */
+function likenessNeeded(isOpen, guide) {
+  if (!isOpen || guide?.comforts) {
+    return LIKENESS.sure;
+  }
+  return guide ? LIKENESS.besideGuide : LIKENESS.likely;
+}
+
 /**
  * Gives `match(question, locale)`: the `guide` that the question is really
  * about, the contested question (`tradition`) that it raises, each or null, and
@@ -74,10 +88,17 @@ export function createMatcher(library) {
     const findTradition = (by) =>
       readers.map((reader) => reader[by](words)).find(Boolean);
     const isOpen = !isStory && !wording.asksWhatHappened(words);
+    const nearest = readers
+      .map((reader) => reader.byLikeness(question))
+      .reduce((a, b) => (b.score > a.score ? b : a));
+    const isYesOrNo = ASKS.test(question) && !wording.asksOpenly(words);
+    const likeness = nearest.score * (isYesOrNo ? 1 : OTHER_FORMS_SHARE);
+    const ifAlike = (needed) => (likeness >= needed ? nearest.tradition : null);
     const tradition =
       findTradition('byCues') ??
-      (isOpen ? findTradition('byLooseCues') : null) ??
-      null;
+      (isOpen
+        ? (findTradition('byLooseCues') ?? ifAlike(LIKENESS.sure))
+        : null);
     const found = readers.flatMap((reader) => reader.findTerms(words));
     const ranked = rankGuides(found, wording)
       .filter(({isNamed}, at) => isNamed || at === 0)
@@ -104,8 +125,7 @@ export function createMatcher(library) {
       !tradition &&
       !(guide && isPersonal) &&
       wording.isWorldly(words);
-    const isUnplaced = isOpen && !guide && !tradition;
-    const likelyTradition = isUnplaced ? readers[0].byLikeness(question) : null;
+    const likelyTradition = ifAlike(likenessNeeded(isOpen, guide));
     return {guide, tradition, likelyTradition, hints, isPersonal, isWorldly};
   };
 }

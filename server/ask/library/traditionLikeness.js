@@ -3,65 +3,92 @@ import {
   languageOf,
   termsOfWord,
 } from '../../../content/ask/index/text/terms.js';
+import {wordFeatures} from '../../../logic/ask/features.js';
+import {foldWords} from './foldWords.js';
 
-/** Shared rarity: about two rare words, and much of the question's own. */
-const MIN_SCORE = 9;
-const MIN_COVERAGE = 0.45;
-const MIN_LEAD = 1.2;
-
-/** Each word as the terms that it may be found by; in Chinese, each pair is a word. */
-function wordsOf(text, language) {
-  const words = contentWords(text.replace(/\d/g, ''), language).map((word) =>
-    termsOfWord(word, language),
-  );
-  return language === 'zh'
-    ? words.flat().flatMap((term) => (term.length === 2 ? [[term]] : []))
-    : words;
-}
+/** A question says more about how people ask than a line of a note does. */
+const WEIGHTS = {example: 3, cue: 2, prose: 1};
+/** The count at which a word has half the weight that it can have. */
+const SATURATION = 2;
+/** Shared word openings and pairs count for less than whole terms. */
+const FRAGMENT_SHARE = 0.4;
+/** How much the nearest subject that needs no note counts against. */
+const RIVAL_SHARE = 0.75;
+/** Keeps one shared word from deciding a very short question. */
+const PRIOR = 15;
 
 function writingOf(entry, locale) {
-  const fields = ['title', 'text', 'terms', 'note', 'cues', 'looseCues'];
-  return fields
-    .flatMap((field) => entry[field]?.[locale] ?? [])
-    .join(' ')
-    .replace(/\[\[.*?]]/g, ' ');
+  const inFields = (fields, weight) =>
+    fields
+      .flatMap((field) => entry[field]?.[locale] ?? [])
+      .map((text) => [text.replace(/\[\[.*?]]/g, ' '), weight]);
+  return [
+    ...inFields(['title'], WEIGHTS.example),
+    ...inFields(['cues', 'looseCues', 'terms'], WEIGHTS.cue),
+    ...inFields(['text', 'note', 'common'], WEIGHTS.prose),
+  ];
+}
+
+const featuresOf = (text, language) =>
+  new Set([
+    ...wordFeatures(foldWords(text)),
+    ...contentWords(text, language)
+      .flatMap((word) => termsOfWord(word, language))
+      .map((term) => `=${term}`),
+  ]);
+
+/** For each feature, how much each subject's writing holds of it. */
+function countFeatures(subjects, language) {
+  const counts = new Map();
+  subjects.forEach((writing, subject) => {
+    for (const [text, weight] of writing) {
+      for (const feature of featuresOf(text, language)) {
+        const row = counts.get(feature) ?? new Map();
+        counts.set(feature, row.set(subject, (row.get(subject) ?? 0) + weight));
+      }
+    }
+  });
+  return counts;
 }
 
 /**
  * For wordings that no cue foresaw. Gives a function from a question to the
- * contested question whose note shares most of its rare words, if that note
- * is clearly nearer than every guide.
+ * nearest contested question, by the rare words that it shares with its note
+ * and examples: `{tradition, score}`.
  */
-export function compileLikeness({guides, traditions}, locale) {
+export function compileLikeness({examples, guides, traditions}, locale) {
   const language = languageOf(locale);
-  const entries = [...guides, ...traditions];
-  const holders = new Map();
-  for (const entry of entries) {
-    const terms = wordsOf(writingOf(entry, locale), language).flat();
-    for (const term of new Set(terms)) {
-      holders.set(term, [...(holders.get(term) ?? []), entry]);
-    }
-  }
+  const examplesOf = (id) =>
+    examples
+      .filter((one) => one.locale === locale && one.label === id)
+      .map(({text}) => [text, WEIGHTS.example]);
+  const subjects = [
+    ...traditions.map((entry) => [
+      ...writingOf(entry, locale),
+      ...examplesOf(entry.id),
+    ]),
+    ...guides.map((guide) => writingOf(guide, locale)),
+    ...examplesOf(null).map((example) => [example]),
+  ];
+  const counts = countFeatures(subjects, language);
 
   return (question) => {
-    const scores = new Map();
+    const scores = subjects.map(() => 0);
     let whole = 0;
-    for (const terms of wordsOf(question, language)) {
-      const found = new Set(terms.flatMap((term) => holders.get(term) ?? []));
-      const rarity = Math.log(entries.length / Math.max(found.size, 1));
-      // Most unknown Chinese pairs only straddle two words.
-      whole += found.size === 0 && language === 'zh' ? rarity / 3 : rarity;
-      found.forEach((entry) =>
-        scores.set(entry, (scores.get(entry) ?? 0) + rarity),
-      );
+    for (const feature of featuresOf(question, language)) {
+      const row = counts.get(feature) ?? new Map();
+      const share = feature.startsWith('=') ? 1 : FRAGMENT_SHARE;
+      const rarity = share * Math.log(subjects.length / (row.size + 1));
+      whole += rarity;
+      row.forEach((count, subject) => {
+        scores[subject] += (rarity * count) / (count + SATURATION);
+      });
     }
-    const scoreOf = (entry) => scores.get(entry) ?? 0;
-    const best = traditions.reduce((a, b) => (scoreOf(b) > scoreOf(a) ? b : a));
-    const needed = Math.max(
-      MIN_SCORE,
-      MIN_COVERAGE * whole,
-      MIN_LEAD * Math.max(...guides.map(scoreOf)),
-    );
-    return scoreOf(best) >= needed ? best : null;
+    const best = Math.max(...scores.slice(0, traditions.length));
+    const rival = Math.max(...scores.slice(traditions.length));
+    return {
+      tradition: traditions[scores.indexOf(best)],
+      score: (best - RIVAL_SHARE * rival) / Math.sqrt(whole + PRIOR),
+    };
   };
 }

@@ -29,6 +29,7 @@ export function compileWording(lists, locale) {
   const personal = marks('personal');
   const story = marks('story');
   const who = marks('who');
+  const open = marks('open');
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
   return {
@@ -37,6 +38,9 @@ export function compileWording(lists, locale) {
     /** "What did...?" asks about a story, not for counsel or doctrine. */
     asksWhatHappened: (words) => story.test(words) && !personal.test(words),
     asksWho: (words) => who.test(words) && !personal.test(words),
+    /** "What...?" and "How...?" seldom take a side, as "May I...?" does. */
+    asksOpenly: (words) =>
+      open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words),
     /** Recipes, sport, code: words that may be in the Bible, on other matters. */
     isWorldly: (words) => worldly.test(words) && !sacred.test(words),
     isOnGettingAlong: (words) => relating.test(words),
