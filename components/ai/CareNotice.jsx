@@ -1,13 +1,9 @@
-import {Linking} from 'react-native';
-import {Text} from 'react-native-paper';
+import {useMemo} from 'react';
 
-import {dangerKind} from '../../logic/ask/care';
-import ActionButton from '../buttons/ActionButton';
-import useAttempt from '../hooks/useAttempt';
+import {findDanger} from '../../logic/ask/care';
 import useStrings from '../hooks/useStrings';
 import NoticeBanner from '../states/NoticeBanner';
-
-const HELPLINES = 'https://findahelpline.com';
+import Helplines from './Helplines';
 
 /**
  * A kind word and where to get help, when `text` shows danger. It needs no
@@ -15,25 +11,18 @@ const HELPLINES = 'https://findahelpline.com';
  */
 export default function CareNotice(props) {
   const {text} = props;
-  const attempt = useAttempt();
   const {t} = useStrings();
-  const kind = dangerKind(text);
+  const danger = useMemo(() => (text ? findDanger(text) : null), [text]);
 
   return (
-    kind && (
+    danger && (
       <NoticeBanner
         icon="hand-heart-outline"
-        message={t(`care.${kind}.word`)}
+        message={t(
+          danger.isClear ? `care.${danger.kind}.word` : 'care.helpWord',
+        )}
         testID="care">
-        <Text selectable variant="bodyLarge">
-          {t(`care.${kind}.lines`)}
-        </Text>
-        <ActionButton
-          icon="open-in-new"
-          label={t('care.findHelpline')}
-          look="outlined"
-          onPress={() => attempt(() => Linking.openURL(HELPLINES))}
-        />
+        <Helplines kinds={danger.isClear ? [danger.kind] : undefined} />
       </NoticeBanner>
     )
   );

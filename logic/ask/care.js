@@ -1,6 +1,14 @@
-import {SIGNS, TRADITIONAL_FORMS} from './dangerSigns.js';
+import {SIGNS} from './dangerSigns.js';
+import {foldForCare} from './fold.js';
+import {readIdeas} from './hints.js';
+import {weighDanger} from './likelihood.js';
 
 const KINDS = ['selfHarm', 'abuse'];
+
+/** In log odds. A notice needs less than even odds: a miss is the worse error. */
+const ODDS = {possible: -1.25, clear: 2.5};
+/** What a combination of ideas adds to them. */
+const COMBINATION_ODDS = 2.5;
 
 let patterns;
 
@@ -17,22 +25,6 @@ function compile(field) {
   });
 }
 
-const simplify = (character) => {
-  const at = TRADITIONAL_FORMS.indexOf(character);
-  return at % 2 === 0 ? TRADITIONAL_FORMS[at + 1] : character;
-};
-
-function fold(text) {
-  const words = text
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}'’`]/gu, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[\u4e00-\u9fff]/g, simplify)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ');
-  return ` ${words} `;
-}
-
 function holds(field, words) {
   const joined = words.replace(/ /g, '');
   return patterns[field].some(({isSpaced, parts}) =>
@@ -40,15 +32,18 @@ function holds(field, words) {
   );
 }
 
-/** `selfHarm` (suicide too), `abuse`, or null for a text that shows neither. */
-export function dangerKind(text) {
+/** The folded words that are checked: idioms such as "die to self" are left out. */
+export function careWords(text) {
   patterns ??= Object.fromEntries(
     Object.keys(SIGNS.en).map((field) => [field, compile(field)]),
   );
-  const words = patterns.harmless.reduce(
+  return patterns.harmless.reduce(
     (rest, {parts: [phrase]}) => rest.replace(phrase, ' _'),
-    fold(text),
+    foldForCare(text),
   );
+}
+
+function statedKind(words) {
   // "Why did Judas commit suicide?" names the subject without being in it.
   const isAboutStory = holds('story', words) && !holds('oneself', words);
   return (
@@ -59,5 +54,33 @@ export function dangerKind(text) {
   );
 }
 
+/**
+ * The danger that a text shows, `{kind, isClear}`, or null. The kind is
+ * `selfHarm` (suicide too) or `abuse`. One that isn't clear may be a false alarm.
+ */
+export function findDanger(text) {
+  const words = careWords(text);
+  const stated = statedKind(words);
+  if (stated) {
+    return {kind: stated, isClear: true};
+  }
+  const {ideas, isStory, kind: combined} = readIdeas(words);
+  const {kind, odds} = weighDanger(words, ideas);
+  if (isStory || (!combined && odds < ODDS.possible)) {
+    return null;
+  }
+  const total = odds + (combined ? COMBINATION_ODDS : 0);
+  return {
+    kind: odds > 0 ? kind : (combined ?? kind),
+    isClear: total >= ODDS.clear,
+  };
+}
+
+/** The kind of a clear danger, which gets help in place of an answer, or null. */
+export function dangerKind(text) {
+  const danger = findDanger(text);
+  return danger?.isClear ? danger.kind : null;
+}
+
 /** Whether the writer, or someone near them, may be in danger. */
-export const showsDanger = (text) => dangerKind(text) !== null;
+export const showsDanger = (text) => findDanger(text) !== null;

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import AiDisclaimer from '../../components/ai/AiDisclaimer';
 import CareNotice from '../../components/ai/CareNotice';
+import HelpButton from '../../components/ai/HelpButton';
 import useStrings from '../../components/hooks/useStrings';
 import Page from '../../components/layout/Page';
 import SurfaceCard from '../../components/layout/SurfaceCard';
@@ -61,6 +62,7 @@ export default function AnswerPage(props) {
           </View>
         </View>
       </SurfaceCard>
+      <HelpButton />
       {traditionsParts && (
         <SurfaceCard
           style={{backgroundColor: colors.notice}}

@@ -3,6 +3,7 @@ import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import CareNotice from '../../components/ai/CareNotice';
+import HelpButton from '../../components/ai/HelpButton';
 import ActionButton from '../../components/buttons/ActionButton';
 import useStrings from '../../components/hooks/useStrings';
 import LabelledField from '../../components/inputs/LabelledField';
@@ -93,6 +94,7 @@ export default function AskPage() {
         )}
         <RemainingCount />
       </SurfaceCard>
+      <HelpButton />
       {draft === '' && (
         <>
           <SectionTitle>{t(`${pageId}.examplesTitle`)}</SectionTitle>

@@ -10,6 +10,12 @@ import {selectEntitlement, selectIsSignedIn} from '../../data/store/session';
 import {selectSettings} from '../../data/store/settings';
 import {AppError} from '../../logic/AppError';
 
+/** To the reader, a slow or refusing model is one more server out of reach. */
+const UNREACHABLE = ['model_timeout', 'model_busy'];
+
+const asShown = (error) =>
+  UNREACHABLE.includes(error.code) ? new AppError('offline') : error;
+
 /** Keeps today's count true after signing in, subscribing or coming back. */
 function useRemainingCount() {
   const dispatch = useDispatch();
@@ -84,7 +90,9 @@ export default function useAsking() {
     abort.current = new AbortController();
     const {signal} = abort.current;
     setRun({waiting: true});
-    const outcome = await send(question, signal).catch((error) => ({error}));
+    const outcome = await send(question, signal).catch((error) => ({
+      error: asShown(error),
+    }));
     if (!signal.aborted) {
       setRun(outcome);
     }

@@ -1,3 +1,6 @@
+import {loadCare} from '../../content/ask/library.js';
+import {inLocale} from '../../content/writing.js';
+import {showsDanger} from '../../logic/ask/care.js';
 import {findTranslation} from '../../logic/bible/translations.js';
 import {careAnswer, libraryAnswer} from './libraryAnswer.js';
 import {modelAnswer} from './modelAnswer.js';
@@ -5,13 +8,27 @@ import {plainText} from './parts.js';
 import {chooseTranslation, openScripture} from './scripture.js';
 import {understandInThread} from './understandingThread.js';
 
-async function write(asking, evidence, scripture) {
-  if (evidence.care) {
-    return ['library', await careAnswer(evidence, scripture)];
-  }
+const CARE = loadCare();
+
+async function writeCare(kind, {locale}, scripture) {
+  const care = {
+    ranges: CARE[kind].ranges,
+    text: inLocale(CARE[kind].text, locale),
+  };
+  return {
+    source: 'library',
+    care: true,
+    ...(await careAnswer({care}, scripture)),
+  };
+}
+
+async function writeAnswer(asking, evidence, scripture) {
   try {
     if (asking.model) {
-      return ['model', await modelAnswer(asking, evidence, scripture)];
+      return {
+        source: 'model',
+        ...(await modelAnswer(asking, evidence, scripture)),
+      };
     }
   } catch (error) {
     // One busy day must not take Ask from everyone.
@@ -19,7 +36,17 @@ async function write(asking, evidence, scripture) {
       throw error;
     }
   }
-  return ['library', await libraryAnswer(evidence, scripture)];
+  return {source: 'library', ...(await libraryAnswer(evidence, scripture))};
+}
+
+async function write(asking, evidence, scripture) {
+  const written = evidence.care
+    ? {danger: evidence.care.id}
+    : await writeAnswer(asking, evidence, scripture);
+  // A mere hint of danger keeps its answer, which the app shows under a notice.
+  return written.danger
+    ? writeCare(written.danger, evidence, scripture)
+    : {...written, care: showsDanger(asking.question)};
 }
 
 /** The answer to a checked request, as it is shown and saved, or null. */
@@ -30,11 +57,11 @@ export async function composeAnswer({bibles, content}, asking) {
   const translationId = chooseTranslation(bibles, evidence.locale, wanted);
   const scripture = openScripture(bibles, translationId, evidence.locale);
 
-  const [source, written] = await write(asking, evidence, scripture);
-  if (!written) {
+  const written = await write(asking, evidence, scripture);
+  if (!written.passages) {
     return null;
   }
-  const {answerParts, traditionsParts = null, passages} = written;
+  const {answerParts, traditionsParts = null, passages, source, care} = written;
   return {
     question,
     answer: plainText(answerParts),
@@ -44,7 +71,7 @@ export async function composeAnswer({bibles, content}, asking) {
     traditionsNote: traditionsParts && plainText(traditionsParts),
     traditionsParts,
     source,
-    care: Boolean(evidence.care),
+    care,
     language: evidence.locale,
     translationId,
   };

@@ -97,7 +97,10 @@ async function verifyReply(reply, {evidence, scripture, given}) {
   };
 }
 
-/** The model's answer from our passages, verified, or null if none is left. */
+/**
+ * The model's answer from our passages, verified, or null if none is left.
+ * Where it sees danger in the question, `{danger}` with the kind.
+ */
 export async function modelAnswer(
   {model, question, asker, signal},
   evidence,
@@ -119,7 +122,9 @@ export async function modelAnswer(
     prompt: writePrompt(question, evidence, given),
     schema: modelReplySchema,
     review: async (first) =>
-      saysNothing(first.answer) || (await verify(first)) ? null : COMPLAINT,
+      first.danger || saysNothing(first.answer) || (await verify(first))
+        ? null
+        : COMPLAINT,
   });
-  return verify(reply);
+  return reply.danger ? {danger: reply.danger} : verify(reply);
 }

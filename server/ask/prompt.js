@@ -2,6 +2,8 @@ import {z} from 'zod';
 
 const MAX_PASSAGE_CHARACTERS = 1200;
 
+const DANGERS = ['selfHarm', 'abuse'];
+
 const LANGUAGES = {
   en: 'English',
   es: 'Spanish',
@@ -22,7 +24,8 @@ const RULES = [
   'List each reference that you cite in "references", the most helpful first.',
   'Where Christian traditions differ on the question, pick no side. Keep "answer" to what they share, and in "traditionsNote" name each tradition with its view, as its own holders would put it, in the same language. Follow "traditionsDiffer" when it is given. Otherwise "traditionsNote" is null.',
   'If the Bible does not speak to the question, "answer" is null and "references" is empty.',
-  'Reply with one JSON object and nothing else: {"answer": string or null, "references": [string], "traditionsNote": string or null}.',
+  'If the question suggests, however indirectly, that its writer or someone near them is at risk of suicide or self-harm, "danger" is "selfHarm". If it suggests that they are being abused or threatened, it is "abuse". Otherwise, and for people in the Bible, it is null.',
+  'Reply with one JSON object and nothing else: {"answer": string or null, "references": [string], "traditionsNote": string or null, "danger": string or null}.',
 ];
 
 export const SYSTEM_PROMPT = RULES.join('\n');
@@ -33,11 +36,13 @@ export const modelReplySchema = z.preprocess(
     ...reply,
     references: reply?.references ?? [],
     traditionsNote: reply?.traditionsNote ?? null,
+    danger: DANGERS.includes(reply?.danger) ? reply.danger : null,
   }),
   z.object({
     answer: z.string().nullable(),
     references: z.array(z.string()),
     traditionsNote: z.string().nullable(),
+    danger: z.enum(DANGERS).nullable(),
   }),
 );
 

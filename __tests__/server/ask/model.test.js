@@ -38,6 +38,7 @@ test(
       'answer',
       'references',
       'traditionsNote',
+      'danger',
     ]);
     assert.equal(schema.additionalProperties, false);
     const prompt = JSON.parse(sent.messages[1].content);
@@ -110,6 +111,15 @@ test(
     assert.match(headers['content-type'], /^application\/json/);
   },
 );
+
+test('a model that sees danger raises care', options, async (t) => {
+  const {ask, model} = await askServer(t, {withModel});
+  model.replyWith({...GOOD, danger: 'abuse'}, {...GOOD, danger: 'none'});
+  const {body} = await ask(SHEPHERD);
+  assert.deepEqual([body.care, body.source], [true, 'library']);
+  assert.match(body.answer, /emergency/);
+  assert.equal((await ask(SHEPHERD)).body.care, false);
+});
 
 test('a bad reply gets one more try', options, async (t) => {
   const {ask, model} = await askServer(t, {withModel});
