@@ -1,5 +1,11 @@
 import {parentPort, Worker} from 'node:worker_threads';
 
+// On a large machine V8 would let each thread's garbage pile up for minutes.
+const resourceLimits = {
+  maxYoungGenerationSizeMb: 12,
+  maxOldGenerationSizeMb: 256,
+};
+
 /**
  * A worker thread that `answerJobs` runs in. It starts at the first `run(job)`,
  * and again after a crash, and keeps the process alive only while it has work.
@@ -27,7 +33,7 @@ export function createThread(file, workerData) {
   }
 
   function run(job) {
-    worker ??= new Worker(file, {workerData, execArgv: []})
+    worker ??= new Worker(file, {workerData, resourceLimits, execArgv: []})
       .on('message', settle)
       .on('error', fail);
     worker.ref();
