@@ -20,7 +20,8 @@ function askNavigator() {
     if (ref?.current?.getRootState) {
       const {routeNames, routes} = ref.current.getRootState();
       return {
-        registered: [...routeNames, ...routes[0].state.routeNames],
+        // The tabs may not be mounted beneath a linked screen.
+        registered: [...routeNames, ...(routes[0].state?.routeNames ?? [])],
         shown: ref.current.getCurrentRoute().name,
       };
     }
