@@ -105,7 +105,7 @@ test('keeps apart words that share a stem', withIndex, () => {
 
 test('every key passage is in the Bible', () => {
   for (const {text, links} of readKeyPassages()) {
-    assert.ok(links.every(Boolean), text.en);
+    assert.ok(links.length > 0 && links.every(Boolean), text.en);
   }
 });
 

@@ -16,6 +16,8 @@ const rangesOf = (passages) => passages.map(({range}) => range);
 const isAmong = (range, ranges) =>
   ranges.some((other) => rangesOverlap(range, other));
 
+const isInPain = ({guide, isPersonal}) => isPersonal && guide?.comforts;
+
 async function linkParagraphs(paragraphs, scripture) {
   const linking = paragraphs.map((text) => linkWriting(text, scripture));
   return joinParagraphs(await Promise.all(linking));
@@ -34,10 +36,12 @@ export const traditionParts = (tradition, scripture) =>
 export function candidateRanges(evidence) {
   const {named, direct, retrieved, guide, tradition, isPersonal} = evidence;
   const own = (guide ?? tradition)?.ranges ?? [];
-  const isTender = isPersonal && (tradition || guide?.comforts);
+  if (isInPain(evidence)) {
+    return [...named, ...own];
+  }
   const first = tradition ? [] : direct;
-  const leading = isTender ? own : [...first, ...own.slice(0, OWN_PASSAGES)];
-  return [...named, ...leading, ...retrieved, ...own];
+  const leading = isPersonal && tradition ? own : own.slice(0, OWN_PASSAGES);
+  return [...named, ...first, ...leading, ...retrieved, ...own];
 }
 
 /** Help first, then a fixed few passages: a search could turn up harmful ones. */
@@ -59,8 +63,11 @@ export async function libraryAnswer(evidence, scripture) {
     candidateRanges(evidence),
     USUAL_PASSAGES,
   );
+  const further = isInPain(evidence)
+    ? guide.ranges
+    : [...cited, ...(tradition?.ranges ?? [])];
   const passages = await scripture.readDistinct(
-    [...rangesOf(best), ...cited, ...(tradition?.ranges ?? [])],
+    [...rangesOf(best), ...further],
     MAX_PASSAGES,
   );
   if (passages.length === 0) {

@@ -1,10 +1,20 @@
 import {loadLibrary} from '../../content/ask/library.js';
 import {inLocale} from '../../content/writing.js';
 import {dangerKind} from '../../logic/ask/care.js';
+import {
+  rangesOverlap,
+  verseId,
+  verseRange,
+} from '../../logic/bible/verseIds.js';
 import {findReferences} from '../../logic/references/find.js';
 import {parseReference} from '../../logic/references/parse.js';
 import {createLanguageDetector} from './language.js';
 import {createMatcher} from './library/matcher.js';
+
+const GOSPELS = verseRange(verseId(40, 1, 1), verseId(43, 21, 25));
+
+/** Of the best passage's score. */
+const LEAST_SHARE = {besideDirect: 0.58, besideTitled: 0.85};
 
 /** The passages that a question names, and the question without them. */
 function readCitations(question, locales) {
@@ -24,11 +34,27 @@ function readCitations(question, locales) {
   };
 }
 
+/** Beside a direct answer, a passage that only shares a word is a distraction. */
+function worthShowing(passages, titled) {
+  const [best] = passages;
+  const besideDirect = best?.isDirect ? LEAST_SHARE.besideDirect : 0;
+  const share = titled.length > 0 ? LEAST_SHARE.besideTitled : besideDirect;
+  return passages.filter(({score}) => score >= best.score * share);
+}
+
+/** "Why was Jesus angry?" asks for a scene of the Gospels, not for counsel. */
+const asksForScene = ({guide, isPersonal}, [best]) =>
+  !isPersonal &&
+  best?.isDirect &&
+  rangesOverlap(best.range, GOSPELS) &&
+  !guide?.ranges.some((range) => rangesOverlap(range, best.range));
+
 /** An entry's passages, and these fields of it in one locale. */
 const localize = (entry, locale, ...fields) =>
   entry && {
     id: entry.id,
     ranges: entry.ranges,
+    comforts: entry.comforts,
     ...Object.fromEntries(
       fields.map((field) => [field, inLocale(entry[field], locale)]),
     ),
@@ -65,7 +91,8 @@ export function createUnderstanding() {
     const relevant = found.relevant || (found.passages && matched.tradition);
     const {passages = [], titled = []} = relevant ? found : {};
     const isOpen = relevant && named.length + titled.length === 0;
-    const guide = isOpen ? matched.guide : null;
+    const guide =
+      isOpen && !asksForScene(matched, passages) ? matched.guide : null;
     const guessed = isOpen ? matched.likelyTradition : null;
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
     return {
@@ -74,7 +101,7 @@ export function createUnderstanding() {
       isOutsideCanon,
       isPersonal,
       direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,
-      retrieved: passages.map(({range}) => range),
+      retrieved: worthShowing(passages, titled).map(({range}) => range),
       guide: localize(guide, locale, 'text'),
       tradition: localize(tradition, locale, 'title', 'common', 'note'),
       leadIns: Object.fromEntries(

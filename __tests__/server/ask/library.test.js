@@ -96,6 +96,27 @@ test(
   },
 );
 
+test(
+  "someone in pain gets comfort, and not a relative's duties",
+  options,
+  async (t) => {
+    const {ask} = await askServer(t, {paid: true});
+    for (const question of [
+      'My husband left me',
+      'Mi mamá murió',
+      '남편이 암에 걸렸어요',
+    ]) {
+      const {references} = (await ask(question)).body;
+      assert.match(references.join(), /Psalm/, question);
+      assert.doesNotMatch(
+        references.join(),
+        /Ephesians 5|1 Peter 3|Exodus 20/,
+        question,
+      );
+    }
+  },
+);
+
 test('a passage that the question names comes first', options, async (t) => {
   const {ask} = await askServer(t, {paid: true});
   for (const [question, reference, shown] of [

@@ -7,6 +7,7 @@ const MOST_PASSAGES = 12;
 const CANDIDATES = 120;
 const USUAL_VERSES = 3;
 const MOST_VERSES = 6;
+const MOST_VERSES_BEFORE = 2;
 const LEAST_BOND = 0.4;
 const SAME_CHAPTER = 0.96;
 
@@ -19,10 +20,11 @@ function grow(place, {scores, bonds, taken}) {
   const isStrong = (other, share) => scores[other] >= scores[place] * share;
 
   let first = place;
-  if (
+  while (
+    place - first < MOST_VERSES_BEFORE &&
     isFree(first - 1, first - 1) &&
-    (bonds[first - 1] === 1 ||
-      (isStrong(first - 1, RIVAL_BEFORE) && bonds[first - 1] >= LEAST_BOND))
+    (isStrong(first - 1, RIVAL_BEFORE) ||
+      (first === place && bonds[first - 1] === 1))
   ) {
     first -= 1;
   }
@@ -38,6 +40,12 @@ function grow(place, {scores, bonds, taken}) {
   }
   return {first, last};
 }
+
+/** A lone verse beside a passage reads better as part of it. */
+const adjoins = (place, {first, last}, bonds) =>
+  last - first + 1 < MOST_VERSES &&
+  ((place === first - 1 && bonds[place] > 0) ||
+    (place === last + 1 && bonds[last] > 0));
 
 /** Passages `{range, score, place}`, best first, favouring different chapters. */
 export function choosePassages(scores, bonds) {
@@ -55,11 +63,14 @@ export function choosePassages(scores, bonds) {
     for (let within = first; within <= last; within++) {
       taken.add(within);
     }
-    passages.push({
-      range: verseRange(VERSE_IDS[first], VERSE_IDS[last]),
-      score,
-      place,
-    });
+    const joined =
+      first === last && passages.find((other) => adjoins(place, other, bonds));
+    if (joined) {
+      joined.first = Math.min(joined.first, place);
+      joined.last = Math.max(joined.last, place);
+    } else {
+      passages.push({first, last, score, place});
+    }
     candidates = candidates
       .filter((other) => !taken.has(other.place))
       .map((other) =>
@@ -68,5 +79,9 @@ export function choosePassages(scores, bonds) {
           : other,
       );
   }
-  return passages;
+  return passages.map(({first, last, score, place}) => ({
+    range: verseRange(VERSE_IDS[first], VERSE_IDS[last]),
+    score,
+    place,
+  }));
 }

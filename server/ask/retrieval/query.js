@@ -1,4 +1,5 @@
 import {termsOf} from '../../../content/ask/index/text/terms.js';
+import {withKinInPassing} from './kin.js';
 
 const HINT_CHANCE = 0.3;
 const TITLE_SHARE = 0.55;
@@ -65,11 +66,14 @@ function hintedWord({topics: [heading = ''], weight}, words) {
  * may stand for it. `asked` has one for each word of the question; `concepts`
  * are the searchable ones and the hints', with weights that sum to 1.
  */
-export function buildQuery(index, words, language, hints) {
+export function buildQuery(index, words, {language, hints, isPersonal}) {
   const conceptOf = (word) => toConcept(index, language, word);
   const asked = words.map(conceptOf);
   const hinted = hints.map((hint) => conceptOf(hintedWord(hint, words)));
-  const searchable = [...asked, ...hinted].filter(({weight}) => weight > 0);
+  const searchable = [
+    ...(isPersonal ? withKinInPassing(asked) : asked),
+    ...hinted,
+  ].filter(({weight}) => weight > 0);
   const total = sum(searchable.map(({weight}) => weight));
   return {
     asked,

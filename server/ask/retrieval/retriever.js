@@ -4,6 +4,7 @@ import {languageOf} from '../../../content/ask/index/text/terms.js';
 import {gatherEvidence, isDirect} from './evidence.js';
 import {openExamples} from './examples.js';
 import {openGlossary} from './glossary.js';
+import {isKinHint} from './kin.js';
 import {matchConcepts} from './matching.js';
 import {choosePassages} from './passages.js';
 import {buildQuery, titledRanges} from './query.js';
@@ -31,10 +32,19 @@ export function openRetriever({contentDir}) {
   const cutByGlossary = openGlossary();
   const weighWording = openExamples();
 
-  function retrieve(question, locale, {hints = [], isPersonal = false} = {}) {
+  function retrieve(
+    question,
+    locale,
+    {hints: named = [], isPersonal = false} = {},
+  ) {
+    const hints = named.filter((hint) => !(isPersonal && isKinHint(hint)));
     const language = languageOf(locale);
     const words = readWords({index, cutByGlossary}, question, language);
-    const {asked, concepts} = buildQuery(index, words, language, hints);
+    const {asked, concepts} = buildQuery(index, words, {
+      language,
+      hints,
+      isPersonal,
+    });
     if (concepts.length + hints.length === 0) {
       return NOTHING;
     }
@@ -43,7 +53,7 @@ export function openRetriever({contentDir}) {
     const evidence = gatherEvidence(index, tallies, {hints, concepts, asks});
     const scores = rankVerses(evidence, concepts, isPersonal);
     const confidence = confidenceIn({
-      ...readSignals(index, {question, asked, hints, evidence}),
+      ...readSignals(index, {question, asked, hints: named, evidence}),
       wording: weighWording(question, language),
       isPersonal,
     });
