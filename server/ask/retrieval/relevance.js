@@ -12,6 +12,8 @@ const WEIGHTS = {
   isOnGuide: 2.8,
   fitsVerse: 0.9,
   fitsKeyPassage: 1.6,
+  // Not fitted: a published question on a passage is nearly always on topic.
+  isStudyQuestion: 4,
 };
 const PRIOR = -1.8;
 

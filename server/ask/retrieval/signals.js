@@ -1,11 +1,14 @@
 /**
- * The signs that a question is one for the Bible. They rest on the Bibles and
- * on our own writing, so they hold whichever other sources the index has.
+ * The signs that a question is one for the Bible. All but one rest on the
+ * Bibles and our own writing, so they hold whichever sources the index has.
  */
 const NAMES_THE_BIBLE = /b[ií]bl[eií]|성경|[圣聖][经經]/i;
 
 /** A word in fewer documents than this may be there by accident. */
 const LEAST_USES = 4;
+
+/** The closeness at which a Translation Question is the one being asked. */
+const SAME_QUESTION = 0.4;
 
 /** The collections whose words are those of people who ask. */
 const OWN_WRITING = ['library', 'keyPassages'];
@@ -47,6 +50,9 @@ export function readSignals(index, {question, asked, hints, evidence}) {
     mentionsGuide: hints.length > 0,
     isOnGuide: hints.some(({weight}) => weight >= 1),
     fitsVerse: reach * most(evidence.verses) ** 3,
+    isStudyQuestion:
+      asked.length > 2 &&
+      known * most(evidence.questionsClose ?? []) >= SAME_QUESTION,
     fitsKeyPassage: reach * Math.min(1, most(evidence.keyPassagesClose)),
   };
 }
