@@ -1,9 +1,14 @@
-import {useMemo} from 'react';
+import {useEffect, useState} from 'react';
 
 import {findDanger} from '../../logic/ask/care';
 import useStrings from '../hooks/useStrings';
 import NoticeBanner from '../states/NoticeBanner';
 import Helplines from './Helplines';
+
+/** Checked at a pause in typing, so that half a sentence doesn't move the field. */
+const PAUSE_MS = 500;
+
+const dangerIn = (text) => (text ? findDanger(text) : null);
 
 /**
  * A kind word and where to get help, when `text` shows danger. It needs no
@@ -12,7 +17,12 @@ import Helplines from './Helplines';
 export default function CareNotice(props) {
   const {text} = props;
   const {t} = useStrings();
-  const danger = useMemo(() => (text ? findDanger(text) : null), [text]);
+  const [danger, setDanger] = useState(() => dangerIn(text));
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDanger(dangerIn(text)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
 
   return (
     danger && (
