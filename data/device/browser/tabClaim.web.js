@@ -13,7 +13,11 @@ function requestLock(resolve, reject) {
     return;
   }
   const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
+  // On a busy page the timer can overtake the grant; a query's reply can't.
+  const timer = setTimeout(
+    () => navigator.locks.query().then(() => patience.abort()),
+    PATIENCE_MS,
+  );
   const lost = navigator.locks
     .request(LOCK, {signal: patience.signal}, () => {
       clearTimeout(timer);
