@@ -10,16 +10,19 @@ export const chaptersOf = (book) =>
     chapter: index + 1,
   }));
 
+let chapters;
 export const everyChapter = () =>
-  Array.from({length: BOOK_COUNT}, (_, index) => chaptersOf(index + 1)).flat();
+  (chapters ??= Array.from({length: BOOK_COUNT}, (_, index) =>
+    chaptersOf(index + 1),
+  ).flat());
 
 /** The unbroken runs of the chapters that pass `isRecorded`. */
 export function recordedRanges(isRecorded) {
   const ranges = [];
   let run = null;
   for (const place of everyChapter()) {
-    const range = chapterRange(place.book, place.chapter);
-    if (!isRecorded(place)) {
+    const range = isRecorded(place) && chapterRange(place.book, place.chapter);
+    if (!range) {
       run = null;
     } else if (run) {
       run.end = range.end;

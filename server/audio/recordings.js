@@ -3,12 +3,17 @@ import {mkdir, readdir, rename, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import {AUDIO_FORMATS} from '../../logic/api/audio.js';
+import {verseId} from '../../logic/bible/verseIds.js';
 
 export const padded = (number, digits) => String(number).padStart(digits, '0');
 
 /** "43_010" */
 export const stemOf = ({book, chapter}) =>
   `${padded(book, 2)}_${padded(chapter, 3)}`;
+
+const RECORDING_NAME = new RegExp(
+  `^(\\d{2})_(\\d{3})\\.(${AUDIO_FORMATS.join('|')})$`,
+);
 
 const namesOf = (place) =>
   AUDIO_FORMATS.map((format) => `${stemOf(place)}.${format}`);
@@ -25,8 +30,16 @@ export function recordingsOf({DATA_DIR}, translationId) {
 
     /** Reads the folder once, and gives a test of whether a chapter is in it. */
     async scan() {
-      const names = new Set(existsSync(folder) ? await readdir(folder) : []);
-      return (place) => namesOf(place).some((name) => names.has(name));
+      const names = existsSync(folder) ? await readdir(folder) : [];
+      const recorded = new Set(
+        names
+          .map((name) => RECORDING_NAME.exec(name))
+          .filter(Boolean)
+          .map(([, book, chapter]) =>
+            verseId(Number(book), Number(chapter), 0),
+          ),
+      );
+      return ({book, chapter}) => recorded.has(verseId(book, chapter, 0));
     },
 
     /** Where to write a chapter's file until it is whole. */
