@@ -18,7 +18,8 @@ try {
     ...job,
     onProgress(event) {
       hasSteps = true;
-      process.send(event);
+      // It fails only when the parent has just ended, which ends us too.
+      process.send(event, () => {});
     },
   });
   if (!hasSteps) {
