@@ -1,14 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
-import {findDanger} from '../../logic/ask/care';
+import useLoad from '../hooks/useLoad';
 import useStrings from '../hooks/useStrings';
 import NoticeBanner from '../states/NoticeBanner';
 import Helplines from './Helplines';
+import loadCare from './loadCare';
 
 /** Checked at a pause in typing, so that half a sentence doesn't move the field. */
 const PAUSE_MS = 500;
-
-const dangerIn = (text) => (text ? findDanger(text) : null);
 
 /**
  * A kind word and where to get help, when `text` shows danger. It needs no
@@ -17,10 +16,15 @@ const dangerIn = (text) => (text ? findDanger(text) : null);
 export default function CareNotice(props) {
   const {text} = props;
   const {t} = useStrings();
-  const [danger, setDanger] = useState(() => dangerIn(text));
+  const {data: care} = useLoad(loadCare);
+  const [checked, setChecked] = useState(text);
+  const danger = useMemo(
+    () => (care && checked ? care.findDanger(checked) : null),
+    [care, checked],
+  );
 
   useEffect(() => {
-    const timer = setTimeout(() => setDanger(dangerIn(text)), PAUSE_MS);
+    const timer = setTimeout(() => setChecked(text), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
