@@ -9,22 +9,43 @@ import {
 import {fromWire, toWire} from '../references/wire.js';
 
 // Each function gives the changes to save: whole marks, or new ones without
-// an id. `ranges` are in the translation's own numbering.
+// an id. `ranges` are verses of one chapter, in the translation's own numbering.
 
-function* kjvVersesIn({start, end}) {
-  let id = start;
-  while (id <= end) {
-    yield verseRange(id);
-    const {book, chapter, verse} = splitVerseId(id);
-    id =
-      verse < kjvVerseCount(book, chapter)
-        ? id + 1
-        : verseId(book, chapter + 1, 1);
-  }
+function nextKjvId(id) {
+  const {book, chapter, verse} = splitVerseId(id);
+  return verse < kjvVerseCount(book, chapter)
+    ? id + 1
+    : verseId(book, chapter + 1, 1);
 }
 
-const inKjv = (translationId, ranges) =>
-  ranges.map((range) => toKjv(translationId, range));
+function idsIn({start, end}, nextId) {
+  const ids = [];
+  for (let id = start; id <= end; id = nextId(id)) {
+    ids.push(id);
+  }
+  return ids;
+}
+
+/** Verse by verse, since neighbours here may stand apart in the KJV. */
+function kjvIdsOf(translationId, ranges) {
+  const ids = ranges
+    .flatMap((range) => idsIn(range, (id) => id + 1))
+    .flatMap((id) => idsIn(toKjv(translationId, verseRange(id)), nextKjvId));
+  return [...new Set(ids)].sort((a, b) => a - b);
+}
+
+function inKjv(translationId, ranges) {
+  const runs = [];
+  for (const id of kjvIdsOf(translationId, ranges)) {
+    const run = runs.at(-1);
+    if (run && nextKjvId(run.end) === id) {
+      run.end = id;
+    } else {
+      runs.push(verseRange(id));
+    }
+  }
+  return runs;
+}
 
 const newMark = (translationId, verseRef, fields) => ({
   translationId,
@@ -54,9 +75,7 @@ export function highlightChanges(marks, translationId, ranges, color) {
     return old.map(removed);
   }
   const verses = new Set(
-    inKjv(translationId, ranges)
-      .flatMap((range) => [...kjvVersesIn(range)])
-      .map((range) => toWire(range)),
+    kjvIdsOf(translationId, ranges).map((id) => toWire(verseRange(id))),
   );
   const changed = old.map((mark) =>
     verses.delete(mark.verseRef) ? {...mark, color} : removed(mark),
