@@ -53,6 +53,25 @@ test('quotes ask for that phrase within one verse, once they are closed', async 
   assert.deepEqual(await love.marked('"love is"'), ['Love, is']);
 });
 
+test('single quotes ask for a phrase too, and apostrophes never do', async () => {
+  for (const query of ['‘love is’', "'love is' pat", "''love is''"]) {
+    assert.deepEqual(await love.books(query), [3], query);
+  }
+  const bible = bibleOf('kjv', [
+    'the LORD’s house',
+    'house of the LORD’s sons',
+  ]);
+  assert.deepEqual(await bible.books("'lord's house'"), [1]);
+  assert.deepEqual(await bible.books("lord's sons' house"), [2]);
+});
+
+test('Korean typed without its spaces is found where it is printed with them', async () => {
+  const bible = bibleOf('krv', ['쉬지 말고 기도하라', '주 예수여']);
+  assert.deepEqual(await bible.marked('쉬지말고'), ['쉬지 말고']);
+  assert.deepEqual(await bible.marked('주예수'), ['주 예수']);
+  assert.deepEqual(await bible.books('고기'), []);
+});
+
 test('pages and book filters cut the ranked list, and the total follows the filter', async () => {
   assert.deepEqual(await love.books('love', {offset: 3, limit: 5}), [5, 1]);
   assert.deepEqual(await love.books('love', {books: [1, 3]}), [2, 3, 1]);

@@ -10,6 +10,8 @@ export const MAX_QUERY_LENGTH = 200;
 
 const MIN_PREFIX_LENGTH = 3;
 const QUOTE = /["“”„‟«»「」『』〝〞]/;
+// Single quotes count where they enclose words, as an apostrophe never does.
+const SINGLE_QUOTED = /(^|\s)['‚‹]+([^\s'’].*?)['’›]+(?![\p{L}\p{N}'’])/gu;
 // Invisible characters, and the lone letters of a Korean syllable being typed.
 const IGNORED = /[\p{Cf}\u1100-\u11ff]/gu;
 
@@ -47,9 +49,10 @@ const readWords = (text, isQuoted) =>
  * a quoted phrase, or just one. A quote that is still open counts for nothing.
  */
 export function parseQuery(query) {
-  const pieces = foldLetters(query.replace(/[‘ʼ′´`]/g, "'"))
-    .replace(IGNORED, '')
-    .split(QUOTE);
+  const text = foldLetters(query.replace(/[‘ʼ′´`]/g, "'")).replace(IGNORED, '');
+  const pieces = (
+    QUOTE.test(text) ? text : text.replace(SINGLE_QUOTED, '$1"$2"')
+  ).split(QUOTE);
   return pieces
     .flatMap((piece, index) =>
       index % 2 === 1 && index < pieces.length - 1

@@ -10,24 +10,25 @@ import {BREAK_WIDTH} from './tokens.js';
 
 const TOUCHING = [0];
 const TOUCHING_OR_APART = [0, BREAK_WIDTH];
-const MIN_SENTENCE_CHARACTERS = 5;
+// Korean is often typed without its spaces, which are all that parts its words.
+const MIN_SENTENCE_CHARACTERS = {hangul: 3, hans: 5, hant: 5};
 
-function hitsOfWord({readings, characterCount}, hitsOf) {
+function hitsOfWord({readings, characterCount}, hitsOf, script) {
   const find = (gaps) =>
     readings.flatMap((lookups) => inSequence(lookups.map(hitsOf), gaps));
   const hits = find(TOUCHING);
+  const isSentence = characterCount >= MIN_SENTENCE_CHARACTERS[script];
   // A long run that is printed nowhere is a sentence typed without its breaks.
-  return hits.length === 0 && characterCount >= MIN_SENTENCE_CHARACTERS
-    ? find(TOUCHING_OR_APART)
-    : hits;
+  return hits.length === 0 && isSentence ? find(TOUCHING_OR_APART) : hits;
 }
 
 /** The hits of each distinct clause, and those of the whole query as a phrase. */
-function matchClauses(clauses, hitsOf, wordGaps) {
+function matchClauses(clauses, hitsOf, script) {
+  const wordGaps = script === 'latin' ? TOUCHING : TOUCHING_OR_APART;
   const wordHits = new Map();
   for (const word of clauses.flat()) {
     if (!wordHits.has(word.key)) {
-      wordHits.set(word.key, hitsOfWord(word, hitsOf));
+      wordHits.set(word.key, hitsOfWord(word, hitsOf, script));
     }
   }
   const asPhrase = (words) =>
@@ -86,12 +87,8 @@ export async function searchBible(
     readVerseMap(db),
   ]);
 
-  const isLatin = findTranslation(translationId).script === 'latin';
-  const {clauseHits, phraseHits} = matchClauses(
-    clauses,
-    hitsOf,
-    isLatin ? TOUCHING : TOUCHING_OR_APART,
-  );
+  const {script} = findTranslation(translationId);
+  const {clauseHits, phraseHits} = matchClauses(clauses, hitsOf, script);
   const verses = rankVerses(
     verseMap,
     clauseHits,
