@@ -16,6 +16,8 @@ function meaningOf(text, locales, translationId) {
 const TYPED = {
   en: [
     ['John 3:16', 'jn 3.16', 'John3:16', 'JOHN 3 v 16', 'john 3 16', 'Jn. 3 : 16', 'John 3v16', 'John 3,16', 'Ｊｏｈｎ　３：１６', '(John 3:16).', 'John 3:16b', 'John 3:16-', 'John chapter 3, verse 16', 'St. John 3:16', 'The Gospel according to John 3:16', '\u200bJohn\u00a03:16'],
+    ['John 3:16', 'John 3:16 NIV', 'John 3:16 (KJV)', 'John 3:16, esv.', 'John: 3:16'],
+    ['John 3:16 + Revelation 21', 'John 3:16; Rv 21'],
     ['1 John 1:9', '1jn 1:9', 'I John 1:9', '1st John 1:9', 'First John 1:9', '1. John 1:9', 'Ⅰ John 1:9', 'first epistle of John 1:9'],
     ['Song of Solomon 1:5', 'Song of Songs 1:5', 'songofsongs 1:5', 'SoS 1:5'],
     ['1 Thessalonians 5:17', '1 Th 5:17', '1thessalon 5:17'],
@@ -43,6 +45,7 @@ const TYPED = {
   ],
   es: [
     ['Genesis 1:1', 'Génesis1:1', 'genesis 1,1', 'Ge\u0301nesis 1, 1', 'GÉN. 1.1'],
+    ['Jeremiah 29:11', 'Jer 29:11 RVR1960', 'Jeremías 29:11 (RV 60)', 'Jeremías, 29, 11'],
     ['Psalm 23', 'Sal 23', 'Salmo 23'],
     ['1 John 4:8', 'Primera de Juan 4:8', '1ra Juan 4:8', '1.ª de Juan 4,8', '1° Juan 4:8'],
     ['John 3:16 + John 3:18', 'Jn 3,16.18', 'San Juan 3:16 y 18'],
@@ -62,6 +65,7 @@ const TYPED = {
     ['book 18', 'Jó'],
   ],
   tl: [
+    ['1 Corinthians 13', '1 Korinto 13 MBB'],
     ['John 3:16', 'Juan 3:16', 'Juan kabanata 3 talata 16'],
     ['Psalm 23', 'Mga Awit 23', 'Awit 23'],
     ['Revelation 21:4', 'Pahayag 21:4'],
@@ -69,6 +73,7 @@ const TYPED = {
     ['Song of Solomon 2:1', 'Awit ng mga Awit 2:1'],
   ],
   ko: [
+    ['Romans 8:28', '로마서 8장 28절 말씀', '롬 8:28 (개역개정)'],
     ['John 3:16', '요한복음 3장 16절', '요한 복음 제3장16절', '요 3장 16', '요한복음 삼장 십육절', '요한복음 3장 16절'.normalize('NFD')],
     ['John 3:16-18', '요 3:16~18', '요한복음 3장 16-18절', '요한복음 3장 16절부터 18절까지'],
     ['Genesis 3:5', '창3:5'],

@@ -1,6 +1,12 @@
 import {kjvVerseCount} from './books.js';
 import {RELOCATED, RENUMBERED} from './numberingTables.js';
-import {CHAPTER_END, CHAPTER_START, splitVerseId, verseId} from './verseIds.js';
+import {
+  CHAPTER_END,
+  CHAPTER_START,
+  splitVerseId,
+  verseId,
+  verseRange,
+} from './verseIds.js';
 
 const verseOf = (id) => splitVerseId(id).verse;
 const inChapterOf = (id, verse) => id - verseOf(id) + verse;
@@ -121,4 +127,19 @@ export function toKjv(translationId, range) {
 export function fromKjv(translationId, range) {
   const {kjv, own} = sidesOf(translationId);
   return mapRange(range, kjv, own);
+}
+
+/** A KJV number that the translation doesn't use leads to where its words are. */
+export function inOwnNumbers(translationId, range) {
+  const ownOf = (id) => {
+    const verse = verseRange(id);
+    const asKjv = toKjv(translationId, verse);
+    const isKjvNumber = asKjv.start === id && asKjv.end === id;
+    return isKjvNumber ? fromKjv(translationId, verse) : verse;
+  };
+  const [from, to] = [ownOf(range.start), ownOf(range.end)];
+  const isInside = (id, {start, end}) => start <= id && id <= end;
+  const start = isInside(range.start, from) ? range.start : from.start;
+  const end = isInside(range.end, to) ? range.end : to.end;
+  return start <= end ? {start, end} : range;
 }

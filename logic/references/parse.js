@@ -1,10 +1,11 @@
-import {fromKjv, toKjv} from '../bible/numbering.js';
-import {verseRange} from '../bible/verseIds.js';
+import {inOwnNumbers} from '../bible/numbering.js';
 import {NAMES_IN_THE_TEXT} from './everydayWords.js';
 import {isOneOf} from './lexer.js';
 import {readNames, weightOf} from './names.js';
 import {isReal, openText, readPassage} from './passages.js';
+import {CITATION_ENDING} from './vocabulary.js';
 
+const MAX_ENDING_TOKENS = 12;
 const QUOTED = /^\s*["“„«「『]/;
 
 function skipMarks(tokens, index) {
@@ -15,11 +16,18 @@ function skipMarks(tokens, index) {
   return next;
 }
 
-const endsText = (tokens, index) => {
-  const rest = tokens.slice(index, index + 2).map((token) => token.text);
-  const next = rest.join('') === '까지' ? index + 2 : index;
-  return skipMarks(tokens, next) === tokens.length;
-};
+const endsText = (tokens, index) => skipMarks(tokens, index) === tokens.length;
+
+const endsCitation = (tokens, index) =>
+  endsText(tokens, index) ||
+  (tokens.length - index <= MAX_ENDING_TOKENS &&
+    CITATION_ENDING.test(
+      tokens
+        .slice(index)
+        .filter((token) => token.type !== 'mark')
+        .map((token) => token.folded)
+        .join(''),
+    ));
 
 /** A name with no number is also a word to search for, so it must be distinct. */
 function meaningOfName({book, outsideCanon, key, isFull, isPrefix}) {
@@ -31,21 +39,6 @@ function meaningOfName({book, outsideCanon, key, isFull, isPrefix}) {
   return isDistinct ? {kind: 'book', book} : null;
 }
 
-/** A KJV number that the translation doesn't use leads to where its words are. */
-function inOwnNumbers(range, translationId) {
-  const ownOf = (id) => {
-    const verse = verseRange(id);
-    const asKjv = toKjv(translationId, verse);
-    const isKjvNumber = asKjv.start === id && asKjv.end === id;
-    return isKjvNumber ? fromKjv(translationId, verse) : verse;
-  };
-  const [from, to] = [ownOf(range.start), ownOf(range.end)];
-  const isInside = (id, {start, end}) => start <= id && id <= end;
-  const start = isInside(range.start, from) ? range.start : from.start;
-  const end = isInside(range.end, to) ? range.end : to.end;
-  return start <= end ? {start, end} : range;
-}
-
 function readPassages(source, start) {
   const {tokens, translationId} = source;
   const ranges = [];
@@ -55,7 +48,7 @@ function readPassages(source, start) {
       .map((name) => readPassage(source, name))
       .filter(Boolean);
     const [longest] = passages;
-    if (longest?.name.outsideCanon && endsText(tokens, longest.next)) {
+    if (longest?.name.outsideCanon && endsCitation(tokens, longest.next)) {
       return {kind: 'outsideCanon', name: longest.name.outsideCanon};
     }
     const passage = passages.find(isReal);
@@ -63,9 +56,9 @@ function readPassages(source, start) {
       return null;
     }
     for (const {range} of passage.items) {
-      ranges.push(translationId ? inOwnNumbers(range, translationId) : range);
+      ranges.push(translationId ? inOwnNumbers(translationId, range) : range);
     }
-    if (endsText(tokens, passage.next)) {
+    if (endsCitation(tokens, passage.next)) {
       return {kind: 'passage', ranges};
     }
     index = skipMarks(tokens, passage.next);

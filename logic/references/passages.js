@@ -13,6 +13,7 @@ import {readNames, tablesFor} from './names.js';
 import {readPoint} from './points.js';
 import {
   AFTER_NAME,
+  AFTER_TYPED_NAME,
   DASHES,
   FILIPINO_LIST_WORDS,
   KOREAN_FROM,
@@ -69,11 +70,16 @@ function placeOf(point, before) {
     : {book, chapter: point.number};
 }
 
-export const readPointAfter = (source, name) =>
-  readPoint(source, skip(AFTER_NAME, source.tokens, name.next), {
+export function readPointAfter(source, name) {
+  const {tokens, isProse} = source;
+  // A name can end in a numeral, and the colon of "요한 1:2" isn't after one.
+  const endsInWord = tokens[name.next - 1].type === 'word';
+  const marks = endsInWord && !isProse ? AFTER_TYPED_NAME : AFTER_NAME;
+  return readPoint(source, skip(marks, tokens, name.next), {
     book: name.book,
     separators: '.,',
   });
+}
 
 /** A book with a number at `index`, as the "2" of "Gen 1:1, 2 Sam 3" is. */
 function readOtherBook(source, index) {

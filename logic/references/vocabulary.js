@@ -36,6 +36,8 @@ export const COLONS = wordSet(': ∶');
 export const PERIOD = wordSet('.');
 export const COMMA = wordSet(',');
 export const AFTER_NAME = wordSet('. 》 〉 」 』');
+// In prose, "John, 3 of us came" is no citation.
+export const AFTER_TYPED_NAME = new Set([...AFTER_NAME, ',', ':']);
 export const DASHES = wordSet('- ‐ ‒ – — ― − ~ 〜 ∼ 至 到');
 export const RANGE_WORDS = wordSet(
   'to through thru a al hasta ao ate hanggang',
@@ -44,3 +46,16 @@ export const KOREAN_FROM = wordSet('부터 에서');
 export const LIST_WORDS = wordSet(', 、 & and y e 和 与 與 及 와 과');
 // Filipino for "and" is an English word, and Acts in Portuguese.
 export const FILIPINO_LIST_WORDS = new Set([...LIST_WORDS, 'at']);
+
+const VERSIONS = wordSet(`
+  bsb web kjv asv ylt darby niv esv nlt nkjv nasb nrsv nrsvue rsv csb hcsb net
+  amp msg nab nabre gnt cev lsb
+  rv rvr rva rvc vbl nvi ntv lbla nbla dhh tla
+  blivre alm arc ara acf naa nvt ntlh adb mbb mbbtag asnd
+  개역한글 국한문 개역개정 개역 새번역 공동번역 krv nkrv
+  和合本 新译本 新譯本 cuv cuvs cuvt cunp`);
+
+/** What may follow a pasted citation, without spaces or marks: "(RVR1960)". */
+export const CITATION_ENDING = new RegExp(
+  `^(까지)?(말씀)?((${[...VERSIONS].join('|')})(60|95|\\d{4})?)?$`,
+);

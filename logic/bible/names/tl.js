@@ -46,11 +46,11 @@ Lucas|Luc|Lc|Lu|Lukas
 Juan|Juan|Jn
 Mga Gawa|Gawa|Gw|Mga Gawa ng mga Apostol
 Mga Taga-Roma|Roma|Taga-Roma|Ro
-1 Mga Taga-Corinto|1 Cor|1 Corinto|1 Taga-Corinto
-2 Mga Taga-Corinto|2 Cor|2 Corinto|2 Taga-Corinto
+1 Mga Taga-Corinto|1 Cor|1 Corinto|1 Taga-Corinto|1 Korinto
+2 Mga Taga-Corinto|2 Cor|2 Corinto|2 Taga-Corinto|2 Korinto
 Mga Taga-Galacia|Gal|Galacia|Taga-Galacia
 Mga Taga-Efeso|Efe|Efeso|Taga-Efeso|Ef
-Mga Taga-Filipos|Fil|Filipos|Taga-Filipos
+Mga Taga-Filipos|Fil|Filipos|Taga-Filipos|Pilipos
 Mga Taga-Colosas|Col|Colosas|Taga-Colosas|Co
 1 Mga Taga-Tesalonica|1 Tes|1 Tesalonica|1 Taga-Tesalonica
 2 Mga Taga-Tesalonica|2 Tes|2 Tesalonica|2 Taga-Tesalonica
@@ -65,7 +65,7 @@ Santiago|Sant|San
 1 Juan|1 Juan|1 Jn
 2 Juan|2 Juan|2 Jn
 3 Juan|3 Juan|3 Jn
-Judas|Jud
+Judas|Jud|Hudas
 Pahayag|Pah|Apocalipsis|Apoc|Apokalipsis|Rebelasyon|Pahayag kay Juan`,
   outsideCanon: `
 Tobit|Tobias
