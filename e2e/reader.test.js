@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import {appUnderTest} from './support/app.js';
 import {
   switchTranslation,
+  tapVerse,
   verseText,
   waitForChapter,
   waitForVerseInView,
@@ -60,7 +61,7 @@ test('turns by button and by swipe, across books', async (t) => {
   }
   await touch('touchEnd');
   await waitForChapter(phone, 'Malachi 4');
-  assert.match(phone.page.url(), /\/bible\/kjv\/39\/4$/);
+  await phone.page.waitForURL(/\/bible\/kjv\/39\/4$/);
 });
 
 test('reopens at the verse where the reader left off', async (t) => {
@@ -70,9 +71,19 @@ test('reopens at the verse where the reader left off', async (t) => {
   await phone.page.waitForFunction(
     () => JSON.parse(localStorage['state.reading.v1']).lastPlace.verse >= 40,
   );
+  await phone.page.reload();
+  await waitForVerseInView(phone, 42);
   await phone.page.goto('/bible');
   await waitForChapter(phone, 'Matthew 26');
   await waitForVerseInView(phone, 42);
+});
+
+test('the picker leads to the Bible tab when a link opened it', async (t) => {
+  const phone = await app.open(t, {path: '/books/tab/unknown/1/1'});
+  await phone.press('Ruth');
+  await phone.press('2');
+  await waitForChapter(phone, 'Ruth 2');
+  await phone.page.waitForURL(/\/bible$/);
 });
 
 const RENUMBERED = [
@@ -115,6 +126,20 @@ test('a link to any verse of a joined passage marks it for a moment', async (t) 
   await marked.waitFor({state: 'detached'});
 });
 
+test('a chapter’s last verse rises clear of the verse actions', async (t) => {
+  const phone = await app.open(t, {path: '/bible/web/43/3?verse=36'});
+  await waitForVerseInView(phone, 36);
+  await tapVerse(phone, 36);
+  const sheet = await phone.byId('verseActions').elementHandle();
+  const verse = await phone.byId('readerPage.number.36').elementHandle();
+  await phone.page.waitForFunction(
+    ([text, {offsetHeight}]) =>
+      text.getBoundingClientRect().bottom + offsetHeight <
+      text.closest('[role=main]').getBoundingClientRect().bottom,
+    [verse, sheet],
+  );
+});
+
 test('a footnote opens on a tap', async (t) => {
   const phone = await app.open(t, {path: '/bible/bsb/19/23'});
   await phone.byRole('link', 'Footnote').first().click();
@@ -138,7 +163,7 @@ test('a result opens in the translation that was searched', async (t) => {
   await phone.byRole('searchbox').fill('"Yahweh is my shepherd"');
   await phone.byId('searchPage.result').click();
   await waitForVerseInView(phone, 1);
-  assert.match(phone.page.url(), /\/bible\/web\/19\/23\?verse=1$/);
+  await phone.page.waitForURL(/\/bible\/web\/19\/23\?verse=1$/);
 });
 
 test('the search box takes references, book names and too much', async (t) => {

@@ -2,7 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import BookList from '../components/bibles/BookList';
 import ActionButton from '../components/buttons/ActionButton';
@@ -11,8 +11,10 @@ import Page from '../components/layout/Page';
 import PageHeader from '../components/layout/PageHeader';
 import WrapRow from '../components/layout/WrapRow';
 import {tabMoved} from '../data/store/reading';
+import {selectDefaultTranslationId} from '../data/store/settings';
 import {bookName} from '../logic/bible/bookNames';
 import {chapterCount} from '../logic/bible/books';
+import {findTranslation} from '../logic/bible/translations';
 import {FONT_SCALE} from '../styles/fontScale';
 
 const pageId = 'booksPage';
@@ -22,15 +24,18 @@ export default function BooksPage(props) {
   const {navigation, route} = props;
   const {host, ...from} = route.params;
   const dispatch = useDispatch();
+  const defaultId = useSelector(selectDefaultTranslationId);
   const {colors} = useTheme();
   const {t, locale} = useStrings();
   const [book, setBook] = useState(null);
 
   const open = (chosen) => {
-    const place = {translationId: from.translationId, ...chosen};
+    const translationId = findTranslation(from.translationId)?.id ?? defaultId;
+    const place = {translationId, ...chosen};
     if (host === 'tab') {
       dispatch(tabMoved(place));
-      navigation.popTo('Tabs');
+      // After a reload the tabs have forgotten which one opened this.
+      navigation.popTo('Tabs', {screen: 'Bible'});
     } else {
       navigation.popTo('Passage', place);
     }

@@ -1,11 +1,19 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {placeOfRange, samePlaceIn} from '../../logic/bible/places.js';
+import {kjvVerseCount} from '../../logic/bible/books.js';
+import {RENUMBERED} from '../../logic/bible/numberingTables.js';
+import {
+  linkedPlace,
+  placeOfRange,
+  samePlaceIn,
+} from '../../logic/bible/places.js';
 import {quoteSelection} from '../../logic/bible/selection.js';
+import {TRANSLATION_IDS} from '../../logic/bible/translations.js';
 import {chapterRange} from '../../logic/bible/verseIds.js';
 import {groupMarks, marksByVerse} from '../../logic/marks/display.js';
 import {bookmarkChanges, highlightChanges} from '../../logic/marks/editing.js';
+import {parseReference} from '../../logic/references/parse.js';
 import {fromWire} from '../../logic/references/wire.js';
 
 const ranges = (...references) => references.map(fromWire);
@@ -61,6 +69,29 @@ test('marks are stored in KJV numbering and shown in the reader’s own', () => 
   assert.deepEqual(shown('bsb'), [1]);
 });
 
+test('a highlight covers the selected verses where the KJV sets them apart', () => {
+  for (const [translationId, book, chapter, selection, wanted] of [
+    ['bsb', 50, 1, 'Philippians 1:15-16', [15, 16]],
+    ['web', 40, 23, 'Matthew 23:14-15', [14, 15]],
+    ['web', 45, 14, 'Romans 14:23-24', [23, 24]],
+  ]) {
+    const selected = parseReference(selection, {translationId}).ranges;
+    const shown = marksByVerse(
+      highlightChanges([], translationId, selected, 'pink'),
+      {translationId, book, chapter},
+      Array.from({length: 26}, (_, index) => ({verse: index + 1})),
+    );
+    assert.deepEqual([...shown.keys()].sort(), wanted, selection);
+  }
+});
+
+test('a bookmark stays one where the KJV ends a chapter inside it', () => {
+  assert.deepEqual(
+    summary(bookmarkChanges([], 'rv1909', ranges('Jonah 2:1-2'))),
+    [['Jonah 1:17-2:1', null]],
+  );
+});
+
 test('a bookmark toggles', () => {
   const added = bookmarkChanges([], 'bsb', ranges('Psalm 23:1-2'));
   assert.deepEqual(summary(added), [['Psalm 23:1-2', null]]);
@@ -108,4 +139,31 @@ test('a place follows its words into another translation and back', () => {
     book: 3,
     chapter: 17,
   });
+});
+
+test('a link leads to its words, also by a KJV number that the text lacks', () => {
+  const opened = (translationId, book, chapter, verse, endVerse) =>
+    Object.values(
+      linkedPlace({translationId, book, chapter, verse, endVerse}) ?? {},
+    ).join(' ');
+  assert.equal(opened('rv1909', 32, 1, 17), 'rv1909 32 2 1');
+  assert.equal(opened('web', 45, 16, 25, 27), 'web 45 14 24 26');
+  assert.equal(opened('cuvs', 13, 22, 1), 'cuvs 13 22 1');
+  assert.equal(opened('web', 44, 8, 37), 'web 44 8 37');
+  assert.equal(opened('bsb', 43, 3, 16, 3), 'bsb 43 3 16');
+  assert.equal(opened('bsb', 43, 3, NaN), 'bsb 43 3');
+  assert.equal(opened('bsb', 43, 22, 1), '');
+});
+
+test('a link to any verse of a translation leads to that very verse', () => {
+  for (const translationId of TRANSLATION_IDS) {
+    for (const [book, kjvVerses] of RENUMBERED[translationId] ?? []) {
+      const chapter = parseInt(kjvVerses, 10);
+      for (let verse = 1; verse <= kjvVerseCount(book, chapter); verse++) {
+        const kjv = {translationId: 'kjv', book, chapter, verse};
+        const own = samePlaceIn(translationId, kjv);
+        assert.deepEqual(linkedPlace(own), own);
+      }
+    }
+  }
 });

@@ -1,5 +1,5 @@
 import {BOOK_COUNT, chapterCount} from './books.js';
-import {fromKjv, toKjv} from './numbering.js';
+import {fromKjv, inOwnNumbers, toKjv} from './numbering.js';
 import {findTranslation} from './translations.js';
 import {
   CHAPTER_END,
@@ -35,6 +35,26 @@ export function placeOfRange(translationId, {start, end}) {
     verse,
     ...(endVerse > verse && {endVerse}),
   };
+}
+
+const isVerseNumber = (value) =>
+  Number.isInteger(value) && value > CHAPTER_START && value <= CHAPTER_END;
+
+/** Where a link leads, or null. Anyone can write one, also in KJV numbers. */
+export function linkedPlace(link) {
+  const {translationId, book, chapter, verse, endVerse} = link;
+  if (!isValidPlace(link)) {
+    return null;
+  }
+  if (!isVerseNumber(verse)) {
+    return {translationId, book, chapter};
+  }
+  const last = isVerseNumber(endVerse) ? Math.max(verse, endVerse) : verse;
+  const range = verseRange(
+    verseId(book, chapter, verse),
+    verseId(book, chapter, last),
+  );
+  return placeOfRange(translationId, inOwnNumbers(translationId, range));
 }
 
 /** The place of the same words in another translation. */

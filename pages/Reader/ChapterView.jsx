@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -27,6 +27,7 @@ function ChapterView(props) {
   const {t} = useStrings();
   const {textScale} = useSelector(selectSettings);
   const [selected, setSelected] = useState([]);
+  const [tapped, setTapped] = useState();
   const [footnote, setFootnote] = useState({open: false});
   const [sheetHeight, setSheetHeight] = useState(0);
 
@@ -47,17 +48,21 @@ function ChapterView(props) {
     textScale,
   });
 
-  const toggleVerse = useCallback(
-    (verse) => {
-      setSelected((before) =>
-        before.includes(verse)
-          ? before.filter((other) => other !== verse)
-          : [...before, verse],
-      );
-      reveal(verse);
-    },
-    [reveal],
-  );
+  const toggleVerse = useCallback((verse) => {
+    setSelected((before) =>
+      before.includes(verse)
+        ? before.filter((other) => other !== verse)
+        : [...before, verse],
+    );
+    setTapped(verse);
+  }, []);
+  // A chapter's last verses can rise only once the sheet's room is under them.
+  const isTappedSelected = selected.includes(tapped);
+  useEffect(() => {
+    if (isTappedSelected && sheetHeight > 0) {
+      reveal(tapped, sheetHeight);
+    }
+  }, [isTappedSelected, reveal, sheetHeight, tapped]);
   const showFootnote = useCallback(
     (note) => setFootnote({open: true, note}),
     [],

@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
+import {useStore} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
 import useAfterPaint from '../../components/hooks/useAfterPaint';
@@ -6,23 +7,35 @@ import useStrings from '../../components/hooks/useStrings';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import EmptyState from '../../components/states/EmptyState';
-import {isValidPlace, placePath} from '../../logic/bible/places';
+import {selectLastPlace} from '../../data/store/reading';
+import {chapterKey, linkedPlace, placePath} from '../../logic/bible/places';
 import ReaderView from './ReaderView';
 
-const verseNumber = (value) =>
-  Number.isInteger(value) && value > 0 && value < 1000 ? value : undefined;
+/** A reloaded link to a whole chapter goes on where the reader had got to. */
+function resumingMove({params, path}, lastPlace) {
+  const resumes =
+    path &&
+    !params.verse &&
+    lastPlace &&
+    chapterKey(lastPlace) === chapterKey(params);
+  return resumes ? {from: params, to: lastPlace, keepsRoute: true} : null;
+}
 
 /** The reader, opened by a reference or a link above another screen. */
 export default function PassagePage(props) {
   const {navigation, route} = props;
   const {t} = useStrings();
+  const store = useStore();
 
   // A turn shows first, and the route follows: changing it redraws the navigators.
-  const [ownMove, setOwnMove] = useState(null);
+  const [ownMove, setOwnMove] = useState(() =>
+    resumingMove(route, selectLastPlace(store.getState())),
+  );
   const move = useLatestCallback((to) => setOwnMove({from: route.params, to}));
   useAfterPaint(
     useCallback(
-      () => ownMove && navigation.replaceParams(ownMove.to),
+      () =>
+        ownMove && !ownMove.keepsRoute && navigation.replaceParams(ownMove.to),
       [navigation, ownMove],
     ),
   );
@@ -31,17 +44,11 @@ export default function PassagePage(props) {
   const {translationId, book, chapter, verse, endVerse} =
     ownMove?.from === route.params ? ownMove.to : route.params;
   const place = useMemo(
-    () => ({
-      translationId,
-      book,
-      chapter,
-      verse: verseNumber(verse),
-      endVerse: verseNumber(endVerse),
-    }),
+    () => linkedPlace({translationId, book, chapter, verse, endVerse}),
     [translationId, book, chapter, verse, endVerse],
   );
 
-  if (!isValidPlace(place)) {
+  if (!place) {
     return (
       <>
         <PageHeader onBack={goBack} title={t('tabs.bible')} />

@@ -3,8 +3,8 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 // How far below the top edge a verse counts as the top one.
 const TOP_MARGIN = 48;
 const SETTLE_MS = 200;
-// The verse actions cover the page below this share of its height.
-const UNCOVERED_SHARE = 0.5;
+// A tapped verse begins within this share of what the verse actions leave free.
+const TAPPED_SHARE = 0.75;
 
 /**
  * Holds `firstVerse` at the top while the page is still being laid out, until
@@ -89,8 +89,9 @@ export default function useVerseScroll({firstVerse, onTopVerse, textScale}) {
 
   /** Lifts a tapped verse clear of the verse actions. */
   const reveal = useCallback(
-    async (verse) => {
-      const y = (await offsetOf(verse)) - scroll.height * UNCOVERED_SHARE;
+    async (verse, coveredHeight) => {
+      const free = scroll.height - coveredHeight;
+      const y = (await offsetOf(verse)) - free * TAPPED_SHARE;
       if (y > scroll.y) {
         scroll.holding = false;
         scrollRef.current?.scrollTo({y});

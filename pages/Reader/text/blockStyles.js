@@ -42,6 +42,8 @@ export const blockStyles = lruMemoize((locale, textScale, colors) => {
       color: colors.link,
       marginTop: em * 0.8,
       textAlign: 'center',
+      // A name that opens with its Hebrew letter would run from the right.
+      writingDirection: 'ltr',
     },
     speaker: {...aside, marginTop: em * 0.6},
     closing: {...aside, marginTop: em * 0.6},
