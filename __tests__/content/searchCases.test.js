@@ -52,10 +52,14 @@ const RESPELLED = {
   adb1905: `Diyos=Dios Hesus=Jesus Kristo=Cristo Hudyo=Judio ebanghelyo=evangelio
     sanlibutan=sanglibutan kanyang=kaniyang sinuman=sinoman sapagkat=sapagka't`,
   alm1911: `Cristo=Christo profeta=propheta abismo=abysmo criou=creou ele=elle
-    fruto=fructo batismo=baptismo contigo=comtigo ouro=oiro Davi=David`,
-  rv1909: 'Jerusalén=Jerusalem oscuridad=obscuridad Josafat=Josaphat',
-  cuvs: '什么=甚么 够=彀 约旦河=约但河',
-  cuvt: '怜悯=憐憫 什麼=甚麼 什么=甚麼',
+    fruto=fructo batismo=baptismo contigo=comtigo ouro=oiro Davi=David
+    santo=sancto Judá=Judah animais=animaes Isaque=Isaac Belém=Beth-lehem`,
+  rv1909:
+    'Jerusalén=Jerusalem oscuridad=obscuridad Josafat=Josaphat Belén=Beth-lehem',
+  kjv: 'Judea=Judæa savior=saviour neighbor=neighbour show=shew forever=for-ever',
+  krv: '있을지어다=있을찌어다 일꾼=일군 파수꾼=파숫군 셋째=세째 일찍이=일찌기',
+  cuvs: '什么=甚么 够=彀 约旦河=约但河 為什麼=为甚么 阿门=阿们',
+  cuvt: '怜悯=憐憫 什麼=甚麼 什么=甚麼 仿佛=彷彿 紀念=記念 阿門=阿們',
 };
 
 for (const [id, pairs] of Object.entries(RESPELLED)) {
@@ -79,6 +83,34 @@ test('either script finds the same verses', needsBibles('cuvt'), async () => {
     await placesOf('cuvt', '憐憫'),
   );
 });
+
+test(
+  'each character finds its twin in the other script',
+  needsBibles('cuvs', 'cuvt'),
+  async () => {
+    const [simplified, traditional] = await Promise.all(
+      ['cuvs', 'cuvt'].map((id) =>
+        builtBible(id).all(
+          'SELECT text FROM verses WHERE id / 1000000 = 43 ORDER BY id',
+        ),
+      ),
+    );
+    for (const [id, typed] of [
+      ['cuvs', traditional],
+      ['cuvt', simplified],
+    ]) {
+      for (const character of new Set(
+        typed.flatMap(({text}) => text.match(/\p{sc=Han}/gu)),
+      )) {
+        const {total} = await searchBible(builtBible(id), id, character, {
+          limit: 0,
+          books: [43, 43],
+        });
+        assert.ok(total > 0, `${character} in ${id}`);
+      }
+    }
+  },
+);
 
 test(
   'quotes of either kind ask for the phrase',

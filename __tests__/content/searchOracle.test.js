@@ -25,7 +25,7 @@ const LATIN = {
 };
 
 const CHARACTERS = {
-  hasSecondSpelling: /[a-z\d]/i,
+  hasSecondSpelling: /[a-z\d찌군째]/i,
   clean: (text) => text.replace(/(?<=[가-힣])\(\p{sc=Han}+\)/gu, ''),
   holds: (text, word) => text.includes(word),
   holdsWhole: () => true,
@@ -57,9 +57,18 @@ function drawWords(verses, random) {
     .map((word) => (random() < 0.3 ? word.slice(0, 1 + below(6)) : word));
 }
 
+const OLD_ENGLISH =
+  'shew|æ|ae[au]|\\w{2}our|(ch|t)re|[fpct]ence|ick\\b|intreat|enquir|fulness|for ever|to (day|morrow|night)';
+
 const BIBLES = {
   bsb: LATIN,
-  kjv: LATIN,
+  kjv: {
+    ...LATIN,
+    hasSecondSpelling: new RegExp(
+      `${LATIN.hasSecondSpelling.source}|${OLD_ENGLISH}`,
+      'iu',
+    ),
+  },
   vbl: LATIN,
   blivre: LATIN,
   krv: CHARACTERS,

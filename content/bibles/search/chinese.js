@@ -4,8 +4,9 @@ const FIRST_HAN = 0x3400;
 const LAST_HAN = 0x9fff;
 
 /**
- * Characters of 1919 that are written otherwise today, in both scripts:
- * the printed characters, today's, and the words that it holds for, if not all.
+ * Characters that are written otherwise today, or in the other script's edition:
+ * the printed characters, the other in Traditional, and the words that it
+ * holds for, if not all.
  */
 const OLD_USAGE = [
   ['甚', '什', /^.甚[么麼麽]/],
@@ -14,12 +15,12 @@ const OLD_USAGE = [
   ['牠', '它'],
   ['他', '祂'],
   ['你', '祢'],
-  ['彀', '够'],
+  ['彀', '夠'],
   ['藉', '借'],
   ['分', '份', /^[身一有无無本的]分/],
   ['像', '象', /^[形影景]像/],
   ['惟', '唯', /^[^思]惟/],
-  ['记記', '纪', /^..念/],
+  ['记記', '紀', /^..念/],
   ['事', '侍', /^服|^..奉/],
   ['希', '稀', /^..[奇少罕]/],
   ['倚', '依', /^..[靠赖賴]/],
@@ -29,8 +30,18 @@ const OLD_USAGE = [
   ['痲', '麻'],
   ['傍', '旁'],
   ['繙', '翻'],
+  ['借', '藉', /^..[着此以]/],
   ['蹧', '糟'],
-  ['鍊炼煉', '链', /^[锁鎖铁鐵金铜銅]|^..子/],
+  ['们們', '門', /^阿/],
+  ['仿', '彷', /^..佛/],
+  ['彷', '仿', /^..[佛彿]/],
+  ['苏', '甦', /^..醒/],
+  ['甦', '蘇'],
+  ['复', '覆', /^[回反]/],
+  ['覆', '復', /^[回反]/],
+  ['侄', '姪'],
+  ['姪', '侄'],
+  ['鍊炼煉', '鏈', /^[锁鎖铁鐵金铜銅]|^..子/],
 ];
 
 const USAGE_BY_CHARACTER = new Map(
@@ -73,9 +84,12 @@ export function characterVariants(countOf) {
   }
   return (printed) => {
     const head = simplified(printed);
-    const relatives = (families.get(head) ?? []).filter(
-      (other) => !countOf(other) || standard(other) === standard(printed),
-    );
+    // A character can be Simplified for one word and Traditional for another: 么.
+    const relatives = [head, printed]
+      .flatMap((each) => families.get(each) ?? [])
+      .filter(
+        (other) => !countOf(other) || standard(other) === standard(printed),
+      );
     return [printed, head, ...relatives];
   };
 }

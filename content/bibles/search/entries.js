@@ -5,6 +5,8 @@ import {
   isCharacter,
 } from '../../../logic/search/tokens.js';
 import {modernCharacters} from './chinese.js';
+import {modernSyllables} from './korean.js';
+import {endsInOneWord} from './spellings.js';
 
 /** Stands in a form between a character and another that finds it there. */
 export const ALSO = '/';
@@ -21,9 +23,14 @@ function hanjaOf(word) {
 }
 
 function addCharacters(entries, word, language) {
-  const others = language === 'ko' ? hanjaOf(word) : modernCharacters(word);
+  const others =
+    language === 'ko'
+      ? [hanjaOf(word), modernSyllables(word)]
+      : [modernCharacters(word)];
   word.forEach(({text, position, width}, index) => {
-    const form = others[index] ? text + ALSO + others[index] : text;
+    const form = [text, ...others.map((row) => row[index])]
+      .filter(Boolean)
+      .join(ALSO);
     entries.push({form, position, width});
   });
 }
@@ -47,6 +54,21 @@ function addParts(entries, word) {
   });
 }
 
+/** "for ever" is entered as if it had a hyphen too. */
+function addJoinedPairs(entries, tokens, translationId) {
+  tokens.forEach(({text, position, width}, index) => {
+    const next = tokens[index + 1];
+    const before = tokens[index - 1]?.text;
+    if (
+      next?.before === ' ' &&
+      endsInOneWord(translationId, [before, text, next.text])
+    ) {
+      const form = `${text}-${next.text}`.toLowerCase();
+      entries.push({form, position, width: width + next.width});
+    }
+  });
+}
+
 /** What the index holds for a verse: `{form, position, width}` for each form. */
 export function entriesOf(tokens, translationId) {
   const {language} = findTranslation(translationId);
@@ -58,5 +80,6 @@ export function entriesOf(tokens, translationId) {
       addParts(entries, word);
     }
   }
+  addJoinedPairs(entries, tokens, translationId);
   return entries;
 }

@@ -12,12 +12,36 @@ const GREEK_DIGRAPHS = [
   [/([tr])h/g, '$1'],
 ];
 
+/** Rewrites of whole words that follow no rule, from `old=new` pairs. */
+const wholeWords = (pairs) =>
+  pairs
+    .trim()
+    .split(/\s+/)
+    .map((pair) => pair.split('='))
+    .map(([old, modern]) => [new RegExp(`^${old}$`), modern]);
+
+const ENGLISH = [
+  [/^shew/, 'show'],
+  [/(?:æ|ae)(?=a|us)/, 'e'],
+  [
+    /(hon|lab|fav|savi?|neighb|col|val|arm|od|rum|vap|havi|end|rig|arl|lam|ucc|eav)our/,
+    '$1or',
+  ],
+  [/^(sepulch|scept|mit|theat)re/, '$1er'],
+  [/^(defen|offen|recompen|preten|licen)ce/, '$1se'],
+  [/^(mus|publ|traff|garl|heret|lunat)ick$/, '$1ic'],
+  [/^in(?=treat)/, 'en'],
+  [/^en(?=quir)/, 'in'],
+  [/^ful(?=ness)/, 'full'],
+];
+
 const SPANISH = [
+  ...wholeWords('bethlehem=belén absalom=absalón samsón=sansón'),
   ...GREEK_DIGRAPHS,
   [/ch(?=[râôû]|$)/g, 'c'],
   [/ch(?=[êî])/g, 'qu'],
-  [/([bdfmpst])\1/g, '$1'],
-  [/(?<=..[aeiíé])m$/, 'n', GUESS],
+  [/([bdfmpstz])\1/g, '$1'],
+  [/(?<=..[aeiíé])(?<!^abra)m$/, 'n', GUESS],
   [/^(o|su)bs(?=[ct])/, '$1s'],
   [/^tras(?=[fgp])/, 'trans'],
   [/^ye(?=rb|dr|rr)/, 'hie', GUESS],
@@ -25,6 +49,12 @@ const SPANISH = [
 ];
 
 const PORTUGUESE = [
+  ...wholeWords(`
+    aarão=arão isaac=isaque lot=ló leah=lia goliath=golias jonathan=jônatas
+    gideon=gideão gibeon=gibeão bethlehem=belém ishmael=ismael
+    quasi=quase cincoenta=cinquenta calix=cálice mezes=meses p[oô]z=pôs dae=dai`),
+  [/^ch(?=ald)/, 'c'],
+  [/k(?=[eií])/g, 'qu'],
   ...GREEK_DIGRAPHS,
   [/ch(?=[rl]|$)|(?<=[rs])ch(?=[aoã])|(?<=..)ch(?=[aáo].)/g, 'c'],
   [/ch(?=[eéií])/g, 'qu', GUESS],
@@ -88,7 +118,26 @@ const FILIPINO = [
   [/(?<=a)ye(?=$|ng$)/, 'e'],
 ];
 
-const REWRITES = {rv1909: SPANISH, alm1911: PORTUGUESE, adb1905: FILIPINO};
+const REWRITES = {
+  kjv: ENGLISH,
+  asv: ENGLISH,
+  ylt: ENGLISH,
+  darby: ENGLISH,
+  rv1909: SPANISH,
+  alm1911: PORTUGUESE,
+  adb1905: FILIPINO,
+};
+
+// "from day to day" holds no "today".
+const ONE_WORD_TODAY = /(\bfor ever|(?<!day|night) to (day|morrow|night))$/i;
+
+/** Whether the last two `words` are written as one today: "for ever". */
+export const endsInOneWord = (translationId, words) =>
+  REWRITES[translationId] === ENGLISH && ONE_WORD_TODAY.test(words.join(' '));
+
+// Below these, a guess is as likely another word as the same one respelled.
+const LONG_WORD_LETTERS = 5;
+const STRAY_RATIO = 3;
 
 function rewrite(word, rewrites) {
   const spellings = new Set([word]);
@@ -102,15 +151,18 @@ function rewrite(word, rewrites) {
 
 /**
  * The word itself, and every way in which it may be spelled today. A guess is
- * dropped if the text prints it as a word of its own.
+ * dropped if the text prints it as a word of its own, rather than as a stray
+ * spelling, like the one "santo" among hundreds of "sancto".
  */
-export function modernSpellings(word, translationId, isPrinted) {
+export function modernSpellings(word, translationId, timesPrinted) {
   const rewrites = REWRITES[translationId] ?? [];
   const sure = rewrite(
     word,
     rewrites.filter(([, , isGuess]) => !isGuess),
   );
+  const strays =
+    word.length >= LONG_WORD_LETTERS ? timesPrinted(word) / STRAY_RATIO : 0;
   return [...rewrite(word, rewrites)].filter(
-    (spelling) => sure.has(spelling) || !isPrinted(spelling),
+    (spelling) => sure.has(spelling) || timesPrinted(spelling) <= strays,
   );
 }

@@ -10,9 +10,9 @@ const ENGLISH_CONTRACTION = /'(ll|re|d)$/;
 const exactTerms = (spellings) =>
   new Map(spellings.map((spelling) => [foldLetters(spelling), true]));
 
-function wordTerms(form, {id, language}, countOf, isPrinted) {
+function wordTerms(form, {id, language}, countOf, timesPrinted) {
   const joined = form.replace(/['-]/g, '');
-  const terms = exactTerms(modernSpellings(joined, id, isPrinted));
+  const terms = exactTerms(modernSpellings(joined, id, timesPrinted));
   if (language === 'en' && form.includes("'") && countOf(joined) > 0) {
     if (ENGLISH_CONTRACTION.test(form)) {
       return new Map();
@@ -37,7 +37,10 @@ export function termFinder(translationId, lists) {
   if (translation.language === 'ko') {
     return (form) => exactTerms(form.split(ALSO));
   }
-  const printed = new Set([...lists.keys()].map(foldLetters));
-  const isPrinted = (word) => printed.has(foldLetters(word));
-  return (form) => wordTerms(form, translation, countOf, isPrinted);
+  const printed = new Map();
+  const timesPrinted = (word) => printed.get(foldLetters(word)) ?? 0;
+  for (const form of lists.keys()) {
+    printed.set(foldLetters(form), timesPrinted(form) + countOf(form));
+  }
+  return (form) => wordTerms(form, translation, countOf, timesPrinted);
 }
