@@ -1,5 +1,5 @@
 import {accountExportSchema, sessionSchema} from '../../logic/api/accounts';
-import {request, setApiSession} from './client';
+import {request, sessionHeaders, setApiSession} from './client';
 
 // A heavy user's export is several megabytes.
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -11,7 +11,14 @@ export const postSignUp = (form) => post('/auth/sign-up', form, sessionSchema);
 
 export const postSignIn = (form) => post('/auth/sign-in', form, sessionSchema);
 
-export const postSignOut = () => post('/auth/sign-out', {});
+/** Takes the token now, so the caller may drop the session without waiting. */
+export const postSignOut = () =>
+  request({
+    method: 'post',
+    url: '/auth/sign-out',
+    data: {},
+    headers: sessionHeaders(),
+  });
 
 export const postNewPassword = (form) => post('/account/password', form);
 

@@ -43,7 +43,8 @@ const slice = createSlice({
   },
 });
 
-export const {sessionOpened, sessionExpired, entitlementLoaded} = slice.actions;
+const {sessionExpired} = slice.actions;
+export const {sessionOpened, entitlementLoaded} = slice.actions;
 export const {
   selectUser,
   selectIsSignedIn,
@@ -78,8 +79,8 @@ export const openSession =
 
 /** Ends the session and clears the device, unsynced edits included. */
 export const signOut = () => async (dispatch) => {
-  // Offline, the token can't be revoked, but the device still forgets it.
-  await postSignOut().catch(() => {});
+  // Not awaited: the device forgets the token even if the server never answers.
+  postSignOut().catch(() => {});
   setApiSession(null);
   await forgetToken();
   try {
