@@ -20,7 +20,8 @@ const fieldStyle = {
   border: '1px solid GrayText',
   borderRadius: RADIUS,
   boxSizing: 'border-box',
-  font: '1.5rem system-ui, sans-serif',
+  // The field can't wrap, so its text stops growing where the window ends.
+  font: 'min(1.5rem, 10vw) system-ui, sans-serif',
   maxWidth: '100%',
   padding: SPACING,
 };
