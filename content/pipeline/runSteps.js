@@ -3,6 +3,7 @@ import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 import pLimit from 'p-limit';
+import {memoize} from '../memoize.js';
 import {readPin, sha256} from '../sources/pins.js';
 import {createSourceStore} from '../sources/sourceStore.js';
 import {recipeHash} from './fingerprint.js';
@@ -20,16 +21,6 @@ const isFullDisk = (error) => FULL_DISK_CODES.includes(error.code);
 
 /** A source or step that can't be had, which a build is meant to outlive. */
 class UnavailableError extends Error {}
-
-function memoize(compute) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) {
-      results.set(key, compute(key));
-    }
-    return results.get(key);
-  };
-}
 
 async function runInWorker(workerData) {
   const worker = new Worker(new URL('./worker.js', import.meta.url), {

@@ -4,8 +4,8 @@ import {normalizeCode} from '../access/codes.js';
 import {countCharacters, isLongerThan} from '../characters.js';
 import {languageSchema, rule} from './common.js';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
 // Leaves out all that a mail header would read as a name or a second address.

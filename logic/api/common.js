@@ -18,11 +18,6 @@ export function fieldErrors(schema, values) {
   return errors;
 }
 
-export const errorSchema = z.looseObject({
-  code: z.string(),
-  message: z.string(),
-});
-
 export const noContentSchema = z.undefined();
 
 /** Takes `fil`, `zh` or `pt-BR` as well, and gives one of our locales. */

@@ -5,6 +5,7 @@ import {Text, TouchableRipple} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
 import IconAction from '../../components/buttons/IconAction';
+import useIsCramped from '../../components/hooks/useIsCramped';
 import useStrings from '../../components/hooks/useStrings';
 import Caption from '../../components/text/Caption';
 import Glyph from '../../components/text/Glyph';
@@ -21,7 +22,6 @@ import {chapterTitle} from '../../logic/audio/playback';
 import {chapterKey} from '../../logic/bible/places';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
 import PlayButton from './PlayButton';
-import useIsCramped from './useIsCramped';
 import usePaidPress from './usePaidPress';
 
 /** The track that has played since this chapter was opened, paused or not. */

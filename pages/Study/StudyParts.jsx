@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import useIsCramped from '../../components/hooks/useIsCramped';
 import useStrings from '../../components/hooks/useStrings';
 import ChoiceChips from '../../components/inputs/ChoiceChips';
 import Page from '../../components/layout/Page';
 import EmptyState from '../../components/states/EmptyState';
 import {FIRST_NEW_TESTAMENT_BOOK} from '../../logic/bible/books';
 import {SPACING, column} from '../../styles/metrics';
-import useIsCramped from '../Audio/useIsCramped';
 import CommentaryView from './CommentaryView';
 import QuizView from './QuizView';
 import WordsView from './WordsView';

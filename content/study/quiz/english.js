@@ -1,4 +1,4 @@
-import {memoize} from '../memoize.js';
+import {memoize} from '../../memoize.js';
 import {TERMS} from './kinds.js';
 
 const TOKEN = /[A-Za-z]+(?:-[a-z]+)*|[.,;:!?]/g;

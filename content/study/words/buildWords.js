@@ -7,7 +7,7 @@ import {
 } from '../../../logic/bible/verseIds.js';
 import {toWire} from '../../../logic/references/wire.js';
 import {writeChapterFile} from '../chapterFile.js';
-import {memoize} from '../memoize.js';
+import {memoize} from '../../memoize.js';
 import {readGrammar} from './grammar.js';
 import {transliterateGreek} from './greek.js';
 import {renumberAsKjv} from './renumber.js';

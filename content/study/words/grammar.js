@@ -1,5 +1,5 @@
 import {GRAMMAR_JOINER} from '../../../logic/api/study.js';
-import {memoize} from '../memoize.js';
+import {memoize} from '../../memoize.js';
 
 const RECORD = /^(\S+)\t"?(Function=.*)\r?\n.*\r?\n\t(.*)/gm;
 

@@ -1,4 +1,4 @@
-import {memoize} from '../memoize.js';
+import {memoize} from '../../memoize.js';
 
 const VERSE_LINE = /^\w{3}\.(\d+)\.(\d+)/;
 const WORD_DIVIDER = '; ';

@@ -51,7 +51,6 @@ const slice = createSlice({
   selectors: {
     selectDownloads: (state) => state,
     selectInstalled: (state) => state.installed,
-    selectOffered: (state) => state.offered,
   },
 });
 
@@ -65,7 +64,6 @@ export const {
   downloadRemoved,
   downloadLost,
 } = slice.actions;
-export const {selectDownloads, selectInstalled, selectOffered} =
-  slice.selectors;
+export const {selectDownloads, selectInstalled} = slice.selectors;
 
 export default slice;
