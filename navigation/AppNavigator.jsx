@@ -8,11 +8,12 @@ import {
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
 import useHasBeen from '../components/hooks/useHasBeen';
+import useSideInsets from '../components/hooks/useSideInsets';
 import useStrings from '../components/hooks/useStrings';
 import PageHeader from '../components/layout/PageHeader';
 import {selectIsExpired} from '../data/store/session';
@@ -44,9 +45,10 @@ const screensOf = (Navigator, screens, t) =>
 function Tabs() {
   const {t} = useStrings();
   // Under a screen that a link opened, they wait until the reader comes back.
-  const wereShown = useHasBeen(useIsFocused());
+  // On iOS they can't: a swipe back uncovers them before they are focused.
+  const areNeeded = useHasBeen(useIsFocused() || Platform.OS === 'ios');
   return (
-    wereShown && (
+    areNeeded && (
       <Tab.Navigator screenOptions={{header}} tabBar={tabBar}>
         {screensOf(Tab, TAB_SCREENS, t)}
       </Tab.Navigator>
@@ -60,6 +62,7 @@ export default function AppNavigator(props) {
   const navigation = useNavigationContainerRef();
   const {colors, dark} = useTheme();
   const {t} = useStrings();
+  const sides = useSideInsets();
   const isExpired = useSelector(selectIsExpired);
 
   const theme = useMemo(() => {
@@ -82,7 +85,11 @@ export default function AppNavigator(props) {
       ref={navigation}
       theme={theme}>
       <Stack.Navigator
-        screenOptions={{cardStyle: styles.card, header, headerMode: 'screen'}}>
+        screenOptions={{
+          cardStyle: [styles.card, sides],
+          header,
+          headerMode: 'screen',
+        }}>
         <Stack.Screen
           component={Tabs}
           name="Tabs"

@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
-import {useColorScheme} from 'react-native';
-import {PaperProvider} from 'react-native-paper';
+import {StyleSheet, View, useColorScheme} from 'react-native';
+import {PaperProvider, useTheme} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
+import useSideInsets from '../components/hooks/useSideInsets';
 import ToastPopup from '../components/popups/ToastPopup';
 import {matchWindow} from '../data/device/appWindow';
 import {selectStorageProblem} from '../data/store/appStatus';
@@ -13,6 +14,18 @@ import OtherTabPage from '../pages/OtherTabPage';
 import {darkTheme, lightTheme} from '../styles/theme';
 import AppNavigator from './AppNavigator';
 
+/** Frames a page that is shown without the navigator. */
+function LonePage(props) {
+  const {children} = props;
+  const {colors} = useTheme();
+  const sides = useSideInsets();
+  return (
+    <View style={[styles.fill, sides, {backgroundColor: colors.page}]}>
+      {children}
+    </View>
+  );
+}
+
 function Content() {
   const dispatch = useDispatch();
   const onboarded = useSelector((state) => selectSettings(state).onboarded);
@@ -20,7 +33,11 @@ function Content() {
   const [firstScreen, setFirstScreen] = useState();
 
   if (storageProblem === 'other_tab') {
-    return <OtherTabPage />;
+    return (
+      <LonePage>
+        <OtherTabPage />
+      </LonePage>
+    );
   }
   // The navigator mounts afterwards, so a link that opened the app still leads on.
   if (!onboarded) {
@@ -28,7 +45,11 @@ function Content() {
       setFirstScreen(screen);
       dispatch(settingsChanged({onboarded: true}));
     };
-    return <OnboardingPage onDone={finish} />;
+    return (
+      <LonePage>
+        <OnboardingPage onDone={finish} />
+      </LonePage>
+    );
   }
   return (
     <>
@@ -53,3 +74,7 @@ export default function AppShell() {
     </PaperProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import TranslationList from '../components/bibles/TranslationList';
 import TranslationRow from '../components/bibles/TranslationRow';
 import ActionButton from '../components/buttons/ActionButton';
+import useAndroidBack from '../components/hooks/useAndroidBack';
 import useIsCramped from '../components/hooks/useIsCramped';
 import useStrings from '../components/hooks/useStrings';
 import LanguageChoices from '../components/inputs/LanguageChoices';
@@ -37,6 +38,9 @@ export default function OnboardingPage(props) {
   // Two large buttons would leave no room above them.
   const footerScrolls = useIsCramped() && step === 'account';
 
+  const goBack = index > 0 && (() => setIndex(index - 1));
+  useAndroidBack(goBack);
+
   const chooseTranslation = (id) => dispatch(defaultTranslationChosen(id));
   const chooseLanguage = (uiLanguage) => {
     dispatch(settingsChanged({uiLanguage}));
@@ -65,10 +69,7 @@ export default function OnboardingPage(props) {
 
   return (
     <>
-      <PageHeader
-        onBack={index > 0 && (() => setIndex(index - 1))}
-        title={t(`${pageId}.${step}`)}
-      />
+      <PageHeader onBack={goBack} title={t(`${pageId}.${step}`)} />
       <Page footer={!footerScrolls && footer} key={step} testID={pageId}>
         {step === 'language' && (
           <>

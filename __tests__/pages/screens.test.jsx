@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {BackHandler, DeviceEventEmitter, Modal, Platform} from 'react-native';
 
 import {
   PATIENCE,
@@ -6,6 +7,8 @@ import {
   subscribe,
   withServer,
 } from '../support/app/renderApp';
+import {toastShown} from '../../data/store/appStatus';
+import strings from '../../logic/localization/translations/en.json';
 import {STACK_SCREENS, TAB_SCREENS} from '../../navigation/screens';
 import {VISITS} from '../support/app/screenVisits';
 import {testIfBuilt} from '../support/app/testIfBuilt';
@@ -83,6 +86,48 @@ test('the first start leads to Today', async () => {
   }
   await shown(VISITS.Today.shows);
   expectSoundScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('Back retraces the first start, and only then leaves the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+    const pressBack = () =>
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await renderApp('', {settings: {...settings, onboarded: false}});
+    fireEvent.press((await shown('Continue'))[0]);
+    expect(screen.getByLabelText('Back')).toBeOnTheScreen();
+
+    pressBack();
+    expect(screen.queryByLabelText('Back')).toBeNull();
+    expect(exitApp).not.toHaveBeenCalled();
+    pressBack();
+    expect(exitApp).toHaveBeenCalled();
+  });
+} else {
+  test('a swipe back from a linked screen has the tabs to uncover', async () => {
+    await renderApp('about', {settings});
+    await shown('About');
+    expect(
+      screen.getAllByRole('tab', {includeHiddenElements: true}),
+    ).toHaveLength(TAB_SCREENS.length);
+  });
+}
+
+test('a failure shows once, inside a sheet for as long as it is open', async () => {
+  const failure = strings.errors.storage_failed;
+  const {store} = await renderApp('reminders', {settings});
+  fireEvent.press((await shown(strings.remindersPage.add))[0]);
+  const close = await screen.findByLabelText('Close');
+  act(() => store.dispatch(toastShown('errors.storage_failed')));
+  expect(
+    screen.getAllByText(failure, {includeHiddenElements: true}),
+  ).toHaveLength(1);
+  expect(
+    within(screen.UNSAFE_getByType(Modal)).getByText(failure),
+  ).toBeOnTheScreen();
+
+  fireEvent.press(close);
+  expect(await shown(failure)).toHaveLength(1);
 });
 
 test.each([

@@ -6,9 +6,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACING, column} from '../../styles/metrics';
 import IconAction from '../buttons/IconAction';
 import useHasBeen from '../hooks/useHasBeen';
+import useSideInsets from '../hooks/useSideInsets';
 import useStrings from '../hooks/useStrings';
 import Headline from '../layout/Headline';
 import {keyboardScrolling} from '../layout/keyboardScrolling';
+import {SheetToast} from './ToastPopup';
 
 const ANIMATION_MS = 180;
 
@@ -26,6 +28,7 @@ function Sheet(props) {
   const {colors} = useTheme();
   const {t} = useStrings();
   const {bottom} = useSafeAreaInsets();
+  const sides = useSideInsets();
   const surface = {
     backgroundColor: colors.card,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
@@ -49,7 +52,9 @@ function Sheet(props) {
       onModalHide={onHidden}
       style={styles.modal}>
       {/* The modal's own `avoidKeyboard` does nothing on Android. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.aboveKeyboard, !inline && sides]}>
         <View
           onLayout={
             onHeight && (({nativeEvent}) => onHeight(nativeEvent.layout.height))
@@ -66,6 +71,7 @@ function Sheet(props) {
               onPress={onClose}
             />
           </View>
+          {visible && !inline && <SheetToast />}
           <ScrollView
             {...keyboardScrolling}
             contentContainerStyle={styles.body}

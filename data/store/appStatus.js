@@ -11,10 +11,16 @@ export const reconnected = createAction('appStatus/reconnected');
 
 const slice = createSlice({
   name: 'appStatus',
-  initialState: {storageProblem: null, toast: null},
+  initialState: {openSheets: 0, storageProblem: null, toast: null},
   reducers: {
     storageProblemFound(state, {payload}) {
       state.storageProblem = payload;
+    },
+    sheetOpened(state) {
+      state.openSheets += 1;
+    },
+    sheetClosed(state) {
+      state.openSheets -= 1;
     },
     /** The payload is the key of a string. */
     toastShown(state, {payload}) {
@@ -25,13 +31,16 @@ const slice = createSlice({
     },
   },
   selectors: {
+    selectIsUnderSheet: (state) => state.openSheets > 0,
     selectStorageProblem: (state) => state.storageProblem,
     selectToast: (state) => state.toast,
   },
 });
 
-export const {toastShown, toastDismissed} = slice.actions;
-export const {selectStorageProblem, selectToast} = slice.selectors;
+export const {sheetOpened, sheetClosed, toastShown, toastDismissed} =
+  slice.actions;
+export const {selectIsUnderSheet, selectStorageProblem, selectToast} =
+  slice.selectors;
 
 // By default NetInfo pings a Google address to test the connection.
 NetInfo.configure({reachabilityShouldRun: () => false});
