@@ -11,6 +11,7 @@ import {accessOf} from '../server/http/access.js';
 import {MAX_BODY_BYTES, MAX_NESTING} from '../server/http/bodies.js';
 import {loadSettings} from '../server/settings.js';
 import {describeType} from './describeType.js';
+import {ERROR_CODES} from './errorCodes.js';
 
 const ACCESS = {
   public: 'Open to all',
@@ -21,28 +22,23 @@ const ACCESS = {
 
 const REQUEST_PARTS = {params: 'Path', querystring: 'Query', body: 'Body'};
 
+const errorRows = Object.entries(ERROR_CODES).map(
+  ([status, codes]) => `| ${status} | \`${codes.join('`, `')}\` |`,
+);
+
 const INTRODUCTION = `# HTTP API
 
 \`node scripts/writeApiDocs.js\` generates this page from the routes' schemas.
 
-Requests and replies are JSON. Send \`Authorization: Bearer <token>\` for a session, and \`X-Time-Zone: <IANA name>\` for daily counts (UTC if absent or unknown). Books are numbered 1 to 66. A \`language\` may be a regional tag such as \`pt-BR\`. A body has at most ${MAX_BODY_BYTES} bytes unless its route says otherwise, and ${MAX_NESTING} levels of nesting.
+Requests and replies are JSON. Send \`Authorization: Bearer <token>\` for a session, and \`X-Time-Zone: <IANA name>\` for daily counts (UTC if absent or unknown). Books are numbered 1 to 66. A \`language\` may be a regional tag such as \`pt-BR\`. A body has at most ${MAX_BODY_BYTES} bytes unless its route says otherwise, and ${MAX_NESTING} levels of nesting; [operations](operations.md#limits) has the other limits.
 
 ## Errors
 
-An error is \`{code, message}\`, with \`field\` when one input is at fault and \`retryAfterSeconds\` when waiting helps. Codes are stable, and messages are English.
+An error is \`{code, message}\`, with \`field\` when one input is at fault and \`retryAfterSeconds\` when waiting helps. Codes are stable, and messages are English. A broken input rule is a 400 with its own code, or else \`invalid_request\`. \`daily_limit\` and \`model_limit\` are spent daily counts, and the other 429s are rates.
 
 | Status | Codes |
 | --- | --- |
-| 400 | \`invalid_request\`, \`body_too_deep\`, or the rule that was broken, such as \`invalid_email\`, \`password_too_short\`, \`password_too_long\`, \`password_too_common\`, \`wrong_code\`, \`query_too_long\` or \`unknown_language\` |
-| 401 | \`sign_in_required\`; \`wrong_credentials\` from sign-in |
-| 402 | \`paid_tier_required\` |
-| 403 | \`wrong_password\`, \`billing_off\`, \`not_church_admin\` |
-| 404 | \`not_found\`, \`unknown_translation\`, \`translation_unavailable\`, \`unknown_chapter\`, \`unknown_code\` (400 if malformed) |
-| 409 | \`email_taken\`, \`church_full\`, \`church_lapsed\`, \`mail_not_configured\` |
-| 413, 415, 416 | \`body_too_large\`, \`not_json\`, \`range_not_satisfiable\` |
-| 429 | \`daily_limit\` for a spent daily count; \`rate_limited\` and \`too_many_attempts\` for rates |
-| 500, 507 | \`server_error\`, \`storage_full\` |
-| 503 | \`content_building\`, \`content_missing\`, \`bible_damaged\`, \`database_unavailable\`, \`database_damaged\`, \`server_busy\`, \`mail_failed\` |
+${errorRows.join('\n')}
 `;
 
 async function listRoutes() {
