@@ -1,3 +1,5 @@
+import {use} from 'react';
+
 import useStrings from '../../components/hooks/useStrings';
 import SurfaceCard from '../../components/layout/SurfaceCard';
 import ListRow from '../../components/rows/ListRow';
@@ -5,12 +7,17 @@ import NoticeBanner from '../../components/states/NoticeBanner';
 import {bookName} from '../../logic/bible/bookNames';
 import {chapterRange} from '../../logic/bible/verseIds';
 import {formatReference} from '../../logic/references/format';
+import {FiltersContext, OutcomeContext} from './SearchState';
 
 /** What the query means when read as a reference. */
-export default function ReferenceOffer(props) {
-  const {onOpen, reference} = props;
+export default function ReferenceOffer() {
+  const {translationId} = use(FiltersContext);
+  const {onOpen, reference} = use(OutcomeContext);
   const {t, locale} = useStrings();
 
+  if (!reference) {
+    return null;
+  }
   if (reference.kind === 'outsideCanon') {
     return (
       <NoticeBanner
@@ -32,7 +39,7 @@ export default function ReferenceOffer(props) {
         <ListRow
           icon="book-open-variant"
           key={index}
-          onPress={() => onOpen(range)}
+          onPress={() => onOpen(translationId, range)}
           title={t('searchPage.open', {name})}
         />
       ))}

@@ -1,13 +1,19 @@
-import {useEffect, useMemo, useState} from 'react';
-import {Dimensions, FlatList, StyleSheet} from 'react-native';
+import {memo, use, useEffect, useMemo, useState} from 'react';
+import {Dimensions, FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
 import {pageContent} from '../../components/layout/Page';
+import ErrorNotice from '../../components/states/ErrorNotice';
 import {selectSettings} from '../../data/store/settings';
 import {findTranslation} from '../../logic/bible/translations';
+import {SPACING} from '../../styles/metrics';
 import {scriptureFont} from '../../styles/theme';
+import ReferenceOffer from './ReferenceOffer';
 import ResultRow from './ResultRow';
+import SearchFilters from './SearchFilters';
+import {FiltersContext, OutcomeContext} from './SearchState';
+import SearchStatus from './SearchStatus';
 
 // A reference and two lines of text.
 const USUAL_ROW_HEIGHT = 120;
@@ -25,7 +31,11 @@ function useResultLook(textLocale) {
         pressed: {backgroundColor: colors.tint},
         reference: {...fonts.titleSmall, color: colors.link, fontWeight: '700'},
         row: {backgroundColor: colors.card},
-        text: {...scriptureFont(textLocale, 16 * textScale), color: colors.ink},
+        text: {
+          fontFamily: fonts.bodyLarge.fontFamily,
+          ...scriptureFont(textLocale, 16 * textScale),
+          color: colors.ink,
+        },
       }),
     }),
     [colors, fonts, textLocale, textScale, uiLanguage],
@@ -42,34 +52,71 @@ function useIsSettled(query) {
   return settled === query;
 }
 
-/** The `results` of `query` in a translation, between a `head` and a `foot`. */
-export default function ResultList(props) {
-  const {foot, head, onMore, onOpen, query, results, translationId} = props;
-  const look = useResultLook(findTranslation(translationId).locale);
-  const isSettled = useIsSettled(query);
-  // Rows below the screen would be drawn for nothing at each keystroke.
-  const screenful = Math.ceil(
-    Dimensions.get('window').height / USUAL_ROW_HEIGHT,
+const chunked = (items, size) =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );
 
-  const renderResult = useMemo(() => {
+const ListHead = memo(function ListHead() {
+  return (
+    <View style={styles.spaced}>
+      <SearchFilters />
+      <ReferenceOffer />
+      <SearchStatus />
+    </View>
+  );
+});
+
+export default function ResultList() {
+  const filters = use(FiltersContext);
+  const {onOpen, search} = use(OutcomeContext);
+  const {loadMore, moreError, query, results} = search;
+  // Results of the last translation may still be in view.
+  const {translationId = filters.translationId} = search;
+  const look = useResultLook(findTranslation(translationId).locale);
+  const isSettled = useIsSettled(query);
+
+  // The list's cells are costly, so each holds a screenful of results.
+  const screenfuls = useMemo(
+    () =>
+      chunked(
+        results,
+        Math.ceil(Dimensions.get('window').height / USUAL_ROW_HEIGHT),
+      ),
+    [results],
+  );
+  const renderScreenful = useMemo(() => {
     const open = (range) => onOpen(translationId, range);
-    return ({item}) => <ResultRow look={look} onOpen={open} result={item} />;
+    return ({item}) => (
+      <View style={styles.spaced}>
+        {item.map((result, index) => (
+          <ResultRow key={index} look={look} onOpen={open} result={result} />
+        ))}
+      </View>
+    );
   }, [look, onOpen, translationId]);
 
   return (
     <FlatList
-      ListFooterComponent={foot}
-      ListHeaderComponent={head}
+      ListFooterComponent={
+        moreError && <ErrorNotice error={moreError} onRetry={loadMore} />
+      }
+      ListHeaderComponent={<ListHead />}
       contentContainerStyle={pageContent}
-      data={isSettled ? results : results.slice(0, screenful)}
-      initialNumToRender={screenful}
+      // Rows below the screen would be drawn for nothing at each keystroke.
+      data={isSettled ? screenfuls : screenfuls.slice(0, 1)}
+      initialNumToRender={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onEndReached={isSettled ? onMore : undefined}
-      renderItem={renderResult}
+      maxToRenderPerBatch={1}
+      onEndReached={isSettled ? loadMore : undefined}
+      renderItem={renderScreenful}
       strictMode
       windowSize={5}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  spaced: {gap: SPACING},
+});

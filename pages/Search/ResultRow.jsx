@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, Text} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 
 import InlineText from '../../components/text/InlineText';
 import {rangeOfVerses} from '../../logic/bible/selection';
@@ -32,12 +32,12 @@ function ResultRow(props) {
       role="button"
       style={({pressed}) => [styles.row, look.row, pressed && look.pressed]}
       testID="searchPage.result">
-      <Text style={look.reference}>
+      <InlineText style={look.reference}>
         {formatReference([range], look.locale)}
-      </Text>
-      <Text lang={look.textLocale} style={look.text}>
+      </InlineText>
+      <InlineText lang={look.textLocale} style={look.text}>
         {markedText(result, look.match)}
-      </Text>
+      </InlineText>
     </Pressable>
   );
 }

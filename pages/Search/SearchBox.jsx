@@ -1,13 +1,14 @@
-import {useCallback} from 'react';
+import {use, useCallback} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import IconAction from '../../components/buttons/IconAction';
 import useStrings from '../../components/hooks/useStrings';
 import {RADIUS, SPACING, TOUCH_TARGET} from '../../styles/metrics';
+import {TypingContext} from './SearchState';
 
-export default function SearchBox(props) {
-  const {onChange, onSubmit, value} = props;
+export default function SearchBox() {
+  const {onChange, onSubmit, typed} = use(TypingContext);
   const {colors, fonts} = useTheme();
   const {t} = useStrings();
   const clear = useCallback(() => onChange(''), [onChange]);
@@ -33,9 +34,9 @@ export default function SearchBox(props) {
             outlineColor: colors.accent,
           },
         ]}
-        value={value}
+        value={typed}
       />
-      {value !== '' && (
+      {typed !== '' && (
         <IconAction
           icon="close"
           label={t('searchPage.clear')}

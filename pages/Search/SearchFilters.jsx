@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {use, useState} from 'react';
 
 import BookList from '../../components/bibles/BookList';
 import TranslationPopup from '../../components/bibles/TranslationPopup';
@@ -9,12 +9,13 @@ import WrapRow from '../../components/layout/WrapRow';
 import SheetPopup from '../../components/popups/SheetPopup';
 import {bookName} from '../../logic/bible/bookNames';
 import {findTranslation} from '../../logic/bible/translations';
+import {FiltersContext} from './SearchState';
 
 const PARTS = ['all', 'old', 'new'];
 
 /** `scope` is one of PARTS, or the number of a book. */
-export default function SearchFilters(props) {
-  const {onScope, onTranslation, scope, translationId} = props;
+export default function SearchFilters() {
+  const {onScope, onTranslation, scope, translationId} = use(FiltersContext);
   const {t, locale} = useStrings();
   const [popup, setPopup] = useState(null);
   const close = () => setPopup(null);

@@ -2,9 +2,12 @@ import {useCallback, useMemo, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
+import useAfterPaint from '../../components/hooks/useAfterPaint';
 import useLoad from '../../components/hooks/useLoad';
 import {selectInstalled} from '../../data/store/downloads';
 import {searchScripture} from '../../data/store/scripture';
+import {bookName} from '../../logic/bible/bookNames';
+import {findTranslation} from '../../logic/bible/translations';
 
 const PAGE_SIZE = 50;
 // The server is asked only once the typing pauses.
@@ -14,12 +17,33 @@ const NOTHING = {query: '', total: 0, results: []};
 const pause = () =>
   new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
 
+const BOOK_OF_JOHN = 43;
+
+/** A Bible's first search reads its index, which the first keystroke shouldn't wait for. */
+function useWarmIndex(translationId, isOnDevice) {
+  const dispatch = useDispatch();
+  useAfterPaint(
+    useCallback(() => {
+      if (isOnDevice) {
+        const name = bookName(
+          BOOK_OF_JOHN,
+          findTranslation(translationId).locale,
+        );
+        dispatch(
+          searchScripture(translationId, name, {limit: PAGE_SIZE}),
+        ).catch(() => {});
+      }
+    }, [dispatch, isOnDevice, translationId]),
+  );
+}
+
 /** `search` stays as it is until the results of the new query arrive. */
 export default function useSearch(translationId, query, books) {
   const dispatch = useDispatch();
   const isOnDevice = useSelector((state) =>
     Boolean(selectInstalled(state)[translationId]),
   );
+  useWarmIndex(translationId, isOnDevice);
   const [more, setMore] = useState({});
   const fetchingMore = useRef(false);
 

@@ -1,23 +1,21 @@
-import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {use} from 'react';
 
 import UnavailableNotice from '../../components/bibles/UnavailableNotice';
 import useStrings from '../../components/hooks/useStrings';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorNotice from '../../components/states/ErrorNotice';
 import LoadingState from '../../components/states/LoadingState';
 import NoticeBanner from '../../components/states/NoticeBanner';
 import Caption from '../../components/text/Caption';
 import {formatNumber} from '../../logic/localization/formats';
 import {MAX_QUERY_LENGTH} from '../../logic/search/query';
-import {SPACING} from '../../styles/metrics';
-import ReferenceOffer from './ReferenceOffer';
-import ResultList from './ResultList';
+import {FiltersContext, OutcomeContext} from './SearchState';
 
 const pageId = 'searchPage';
 
-function Status(props) {
-  const {onTranslation, reference, search, tooLong, translationId} = props;
+/** The total, or why there is none. */
+export default function SearchStatus() {
+  const {onTranslation, translationId} = use(FiltersContext);
+  const {reference, search, tooLong} = use(OutcomeContext);
   const {t, locale} = useStrings();
 
   if (tooLong) {
@@ -56,42 +54,3 @@ function Status(props) {
   const key = search.query === '' ? 'hint' : 'nothing';
   return <EmptyState icon="text-search" message={t(`${pageId}.${key}`)} />;
 }
-
-/** All that lies under the search box. A keystroke alone doesn't redraw it. */
-function SearchOutcome(props) {
-  const {filters, onOpen, reference, search, translationId} = props;
-
-  return (
-    <ResultList
-      foot={
-        search.moreError && (
-          <ErrorNotice error={search.moreError} onRetry={search.loadMore} />
-        )
-      }
-      head={
-        <View style={styles.head}>
-          {filters}
-          {reference && (
-            <ReferenceOffer
-              onOpen={(range) => onOpen(translationId, range)}
-              reference={reference}
-            />
-          )}
-          <Status {...props} />
-        </View>
-      }
-      onMore={search.loadMore}
-      onOpen={onOpen}
-      query={search.query}
-      results={search.results}
-      // Results of the last translation may still be in view.
-      translationId={search.translationId ?? translationId}
-    />
-  );
-}
-
-export default memo(SearchOutcome);
-
-const styles = StyleSheet.create({
-  head: {gap: SPACING},
-});
