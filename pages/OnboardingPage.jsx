@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -13,7 +13,7 @@ import Page from '../components/layout/Page';
 import PageHeader from '../components/layout/PageHeader';
 import SurfaceCard from '../components/layout/SurfaceCard';
 import EmptyState from '../components/states/EmptyState';
-import {downloadAsked} from '../data/store/downloads';
+import {downloadAsked, selectDownloads} from '../data/store/downloads';
 import {
   defaultTranslationChosen,
   selectDefaultTranslationId,
@@ -26,6 +26,21 @@ import {
 
 const pageId = 'onboardingPage';
 const STEPS = ['language', 'translation', 'account'];
+
+/** A server may lack a language's usual Bible and have another in it. */
+function usePreselectOffered(translationId, isPreselected) {
+  const dispatch = useDispatch();
+  const offered = useSelector((state) => selectDownloads(state).offered);
+  useEffect(() => {
+    const {locale} = findTranslation(translationId);
+    const other = Object.keys(offered).find(
+      (id) => findTranslation(id)?.locale === locale,
+    );
+    if (isPreselected && other && !offered[translationId]) {
+      dispatch(defaultTranslationChosen(other));
+    }
+  }, [dispatch, isPreselected, offered, translationId]);
+}
 
 /** `onDone` gets the screen to open above Today, if any. */
 export default function OnboardingPage(props) {
@@ -41,10 +56,17 @@ export default function OnboardingPage(props) {
   const goBack = index > 0 && (() => setIndex(index - 1));
   useAndroidBack(goBack);
 
-  const chooseTranslation = (id) => dispatch(defaultTranslationChosen(id));
+  const [isPreselected, setIsPreselected] = useState(true);
+  usePreselectOffered(translationId, isPreselected && step === 'translation');
+
+  const chooseTranslation = (id) => {
+    setIsPreselected(false);
+    dispatch(defaultTranslationChosen(id));
+  };
   const chooseLanguage = (uiLanguage) => {
     dispatch(settingsChanged({uiLanguage}));
-    chooseTranslation(DEFAULT_TRANSLATION_IDS[uiLanguage]);
+    dispatch(defaultTranslationChosen(DEFAULT_TRANSLATION_IDS[uiLanguage]));
+    setIsPreselected(true);
   };
   const goOn = () => {
     if (step === 'translation') {
