@@ -11,6 +11,7 @@ export default {
     'content/pipeline/worker.js',
     'scripts/*.{js,cjs}',
     'bench/*.bench.js',
+    'bench/ask/care/train.js',
     'bench/search/firstSearch.js',
     '{__tests__,e2e}/**/*.test.{js,jsx}',
     '__tests__/support/{sampleSteps,serveInstallation}.js',
