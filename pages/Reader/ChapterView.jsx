@@ -22,7 +22,7 @@ const pageId = 'readerPage';
 
 /** One opened chapter: its text, the reader's marks and the verse actions. */
 function ChapterView(props) {
-  const {onTopVerse, place, pointsToVerse, text} = props;
+  const {drawsWhole, onTopVerse, place, pointsToVerse, text} = props;
   const {attribution, locale} = findTranslation(place.translationId);
   const {t} = useStrings();
   const {textScale} = useSelector(selectSettings);
@@ -88,6 +88,7 @@ function ChapterView(props) {
           <ChapterHeading place={place} />
           <ChapterText
             anchorFor={anchorFor}
+            drawsWhole={drawsWhole}
             firstVerse={firstVerse}
             locale={locale}
             lookOf={lookOf}

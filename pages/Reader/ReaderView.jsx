@@ -19,9 +19,9 @@ import {pageContent} from '../../components/layout/Page';
 import LoadingState from '../../components/states/LoadingState';
 import {placeSeen} from '../../data/store/reading';
 import {nextChapter, previousChapter} from '../../logic/bible/books';
-import {chapterKey, placePath, samePlaceIn} from '../../logic/bible/places';
+import {chapterKey, samePlaceIn} from '../../logic/bible/places';
 import ChapterBar from './ChapterBar';
-import ChapterView from './ChapterView';
+import ChapterPages from './ChapterPages';
 import ReaderHeader from './ReaderHeader';
 import SwipeArea from './SwipeArea';
 import TextSettingsPopup from './TextSettingsPopup';
@@ -46,13 +46,10 @@ function ReaderView(props) {
   const {text, error, reload} = useChapter(place);
 
   const inView = useRef(place);
-  const showVerse = useCallback(
-    (topVerse) => {
-      inView.current = {translationId, book, chapter, verse: topVerse};
-      dispatch(placeSeen(inView.current));
-    },
-    [dispatch, translationId, book, chapter],
-  );
+  const showVerse = useLatestCallback((topVerse) => {
+    inView.current = {translationId, book, chapter, verse: topVerse};
+    dispatch(placeSeen(inView.current));
+  });
   useEffect(() => {
     inView.current = {translationId, book, chapter, verse};
   }, [translationId, book, chapter, verse]);
@@ -90,8 +87,7 @@ function ReaderView(props) {
       />
       <SwipeArea {...turns}>
         {text && (
-          <ChapterView
-            key={placePath(place)}
+          <ChapterPages
             onTopVerse={showVerse}
             place={place}
             pointsToVerse={pointsToVerse}

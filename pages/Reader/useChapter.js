@@ -1,12 +1,9 @@
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import useLoad from '../../components/hooks/useLoad';
 import {selectInstalled} from '../../data/store/downloads';
 import {loadChapter, selectLoadedChapter} from '../../data/store/scripture';
-import {nextChapter, previousChapter} from '../../logic/bible/books';
-
-const PREFETCH_DELAY_MS = 150;
 
 export default function useChapter(place) {
   const {translationId, book, chapter} = place;
@@ -36,19 +33,6 @@ export default function useChapter(place) {
     data?.text ??
     selectLoadedChapter(store.getState(), place) ??
     (stillShown ? latest.text : undefined);
-
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      for (const step of [nextChapter, previousChapter]) {
-        const neighbour = step({book, chapter});
-        if (neighbour) {
-          // A failure shows if the reader turns there.
-          dispatch(loadChapter({translationId, ...neighbour})).catch(() => {});
-        }
-      }
-    }, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, translationId, book, chapter, fileHash]);
 
   return {text, error, reload};
 }

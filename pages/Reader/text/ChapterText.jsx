@@ -12,7 +12,7 @@ const LATER_PART_BLOCKS = 30;
 
 export default function ChapterText(props) {
   const {anchorFor, firstVerse, locale, lookOf, onFootnote, onVerse} = props;
-  const {text, textScale} = props;
+  const {drawsWhole, text, textScale} = props;
   const {blocks, verses} = text;
   const {colors} = useTheme();
   const {t} = useStrings();
@@ -22,7 +22,7 @@ export default function ChapterText(props) {
   );
 
   useEffect(() => {
-    if (count >= blocks.length) {
+    if (!drawsWhole || count >= blocks.length) {
       return undefined;
     }
     const timer = setTimeout(
@@ -30,7 +30,7 @@ export default function ChapterText(props) {
       50,
     );
     return () => clearTimeout(timer);
-  }, [blocks, count]);
+  }, [blocks, count, drawsWhole]);
 
   const page = useMemo(
     () => ({
