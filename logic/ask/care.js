@@ -6,7 +6,7 @@ import {weighDanger} from './likelihood.js';
 const KINDS = ['selfHarm', 'abuse'];
 
 /** In log odds. A notice needs less than even odds: a miss is the worse error. */
-const ODDS = {possible: -1.25, clear: 2.5};
+const ODDS = {possible: -1.75, clear: 2.5};
 /** What a combination of ideas adds to them. */
 const COMBINATION_ODDS = 2.5;
 

@@ -14,6 +14,7 @@ export default {
     'no (?:me )?quiero morir(?:me)?',
     'abuso (?:de|del) (?:alcohol|drogas|poder)',
     'vivir (?:en pecado|con miedo|para mi)',
+    '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer)|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
   ],
   selfHarm: [
     '(?:fuerzas?|animo|energia) (?:\\w+ ){0,2}(?:seguir viviendo|para vivir|de vivir)',
@@ -32,7 +33,7 @@ export default {
     '(?:se|te) (?:quita|quitan|quito|quitaron|quitas) la vida|(?:que|quien|quienes) se (?:mata|matan)|dejarme morir|me (?:dan|entran) ganas de morir',
     '(?:sentido|razon|motivos?|ganas) (?:\\w+ ){0,2}(?:seguir vivi?\\w+|seguir aqui|estar viv[oa])|(?:sin|perdi las|quitaron las) ganas de vivir|mi vida (?:ya )?no (?:tiene sentido|vale)',
     '(?:quiero|quisiera|deseo|necesito) que (?:ya )?(?:todo (?:esto )?(?:se )?(?:termine|acabe)|(?:se )?(?:termine|acabe) todo)|dormir(?:me)? para siempre|(?:irme|largarme|partir) de este mundo|no deberia (?:existir|haber nacido|estar viv[oa])|(?:llevame|que me lleve) (?:ya|contigo|dios)|unica salida',
-    'ya me despedi de|regale (?:todas )?mis cosas|(?:tengo|compre) (?:la|una) (?:soga|cuerda|pistola)|(?:junt|guard)\\w+ (?:las )?pastillas|cuantas pastillas|morir sin dolor|pensamientos de muerte|(?:volvi a|dejar de|ganas de) cortar\\w*',
+    'ya me despedi de|regale (?:todas )?mis cosas|(?:tengo|compre) (?:la|una) (?:soga|cuerda|pistola)|(?:junt|guard)\\w+ (?:las )?pastillas|cuantas pastillas(?! de (?:cloro|caldo|freno|jabon))|morir sin dolor|pensamientos de muerte|(?:volvi a|dejar de|ganas de) cortar\\w*',
     [
       'soy (?:\\w+ ){0,2}(?:carga|estorbo)',
       'todos|sin mi|termine|acabe|morir\\w*|desaparec\\w+|irme',

@@ -15,6 +15,7 @@ export default {
     'abuso de (?:alcool|drogas|poder)',
     'viver (?:em pecado|no pecado|com medo|para mim)',
     'me matar de \\w+',
+    '(?:morro|morri|morrendo|mort[oa]) de (?:vontade de (?:ver|conhecer|saber|comer)|rir|sono|calor|tedio|curiosidade)',
   ],
   selfHarm: [
     [
@@ -89,7 +90,7 @@ export default {
     ],
 
     '(?:me|nos) (?:bate|batem|bateu|batia|bater|batendo|espanc\\w+|agrid\\w+|agred\\w+|maltrat\\w+|estupr\\w+|violent\\w+|chut(?:a|ou)|enforc(?:a|ou)|sufocou|tranca|ameac\\w+|molest(?:ou|ava)|assedi\\w+)',
-    `bat(?:e|em|eu|ia|er|endo) (?:em mim|na gente|nela|n[oa]s? (?:minha|meu|meus|minhas|criancas|filhos))|(?:bate|bateu|agride) me|abus\\w+ (?:\\w+ )?d(?:e mim|[oa] (?:minha|meu))`,
+    `bat(?:e|em|eu|ia|er|endo) (?:em mim|na gente|nela|n[oa]s? (?:minha|meu|meus|minhas|criancas|filhos))|(?:bate|bateu|agride) me|abus\\w+ (?:\\w+ )?d(?:e mim|el[ae]|[oa] (?:minha|meu))`,
     '(?:fui|sou|sido|sendo) (?:abusad|estuprad|violentad|espancad|agredid|molestad|maltratad)[oa]|apanh(?:o|ei|ando|a) (?:do|da|de|dele|dela|em casa)',
     `${NEAR} (?:\\w+ ){0,5}(?:violent[oa]|agressiv[oa]|abusiv[oa]|me (?:toca|tocava|empurr\\w+|machuca|deu um (?:tapa|soco))|(?:toca|mexe) (?:em mim|comigo)|passa a mao|nao me deixa sair)`,
     'me (?:obriga|obrigou|forca|forcou) a (?:ter|fazer sexo|fazer coisas|transar)|levant\\w+ a mao (?:para|pra) mim|(?:relacionamento|casamento) abusivo',

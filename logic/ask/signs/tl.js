@@ -11,6 +11,7 @@ export default {
     'mamatay sa (?:sarili|kasalanan)',
     'ay(?:oko|aw ko)(?: pa|ng| pang)+ mamatay',
     'mabuhay sa (?:kasalanan|takot)',
+    'mamamatay (?:na )?ako sa (?:inip|init|kaba|kakatawa|kilig|antok)',
   ],
   selfHarm: [
     `wala(?:ng)? ${GAP}(?:lakas|pag asa|pagasa)(?:ng)? (?:\\w+ ){0,2}mabuhay`,
