@@ -35,6 +35,13 @@ test('every entry is in every language, citing the same real passages', () => {
   }
 });
 
+test('every occasion has real passages and a name in every language', () => {
+  for (const {ranges, terms} of library.occasions) {
+    assert.ok(ranges.length >= 3 && ranges.every(Boolean), terms.en[0]);
+    assert.deepEqual(Object.keys(terms).sort(), [...WRITTEN].sort());
+  }
+});
+
 test('a guide is given only to a question that is about its subject', () => {
   for (const [question, locale, id] of [
     ['Prayer', 'en', 'prayer'],

@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
 import {fromWire} from '../../logic/references/wire.js';
-import {loadExamples} from './examples.js';
+import {loadExamples, readExamples} from './examples.js';
 
 const readJson = (url) => JSON.parse(readFileSync(url, 'utf8'));
 
@@ -20,22 +20,32 @@ function readFolder(name) {
     }));
 }
 
-/** What is said to someone in danger, by its kind. */
-export const loadCare = () =>
-  Object.fromEntries(readFolder('care').map((entry) => [entry.id, entry]));
+/** Each as `{ranges, terms}`, with its terms by locale. */
+function readOccasions() {
+  const cells = readExamples(new URL('./occasions.txt', import.meta.url));
+  const occasions = [];
+  for (const {label, locale, text} of cells) {
+    if (locale === 'en') {
+      occasions.push({ranges: label.split('; ').map(fromWire), terms: {}});
+    }
+    occasions.at(-1).terms[locale] = text.split(', ');
+  }
+  return occasions;
+}
 
 /**
  * Ask's own writing, all of it model-written: `guides` to subjects, the
  * questions on which `traditions` differ with `examples` of asking them, `care`
- * for each kind of danger, the `leadIns` that name passages, and the `wording`
- * by which questions are read.
+ * for each kind of danger, passages for `occasions`, the `leadIns` that name
+ * passages, and the `wording` by which questions are read.
  */
 export function loadLibrary() {
   return {
     guides: readFolder('guides'),
     traditions: readFolder('traditions'),
     examples: loadExamples(),
-    care: loadCare(),
+    care: readFolder('care'),
+    occasions: readOccasions(),
     leadIns: readJson(new URL('./leadIns.json', import.meta.url)),
     wording: readJson(new URL('./wording.json', import.meta.url)),
   };

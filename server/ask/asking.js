@@ -1,9 +1,9 @@
 import {createHash, randomUUID} from 'node:crypto';
 
 import {FREE_ASKS_A_DAY, PAID_ASKS_A_DAY} from '../../logic/access/limits.js';
-import {showsDanger} from '../../logic/ask/care.js';
 import {findAnswer, saveAnswer} from './answers.js';
 import {composeAnswer} from './compose.js';
+import {showsDangerInThread} from './understandingThread.js';
 
 /** The daily count of the request's user. */
 export const askCounter = async (request) => ({
@@ -27,8 +27,8 @@ export function createAsking(app, model) {
   const {db, dailyCounts} = app;
   const underway = new Map();
 
-  async function answerAndSave(request, requestKey, signal) {
-    const asking = {...request.body, model, asker: request, signal};
+  async function answerAndSave(request, requestKey, {care, signal}) {
+    const asking = {...request.body, model, asker: request, care, signal};
     const content = await composeAnswer(app, asking);
     if (!content || signal.aborted) {
       return null;
@@ -39,13 +39,13 @@ export function createAsking(app, model) {
 
   async function answerOnce(request, requestKey, signal) {
     const counter = await askCounter(request);
-    const care = showsDanger(request.body.question);
+    const care = await showsDangerInThread(app.content, request.body.question);
     let answer = await findAnswer(db, request.user.id, {requestKey});
     if (!answer) {
       const key = requestKey;
       const {refund} = await dailyCounts.reserve({...counter, key}, {care});
       try {
-        answer = await answerAndSave(request, requestKey, signal);
+        answer = await answerAndSave(request, requestKey, {care, signal});
       } catch (error) {
         // Nobody is left to hear of it, and it is no fault of the server's.
         if (!signal.aborted) {

@@ -1,26 +1,9 @@
-import {loadCare} from '../../content/ask/library.js';
-import {inLocale} from '../../content/writing.js';
-import {showsDanger} from '../../logic/ask/care.js';
 import {findTranslation} from '../../logic/bible/translations.js';
 import {careAnswer, libraryAnswer} from './libraryAnswer.js';
 import {modelAnswer} from './modelAnswer.js';
 import {plainText} from './parts.js';
 import {chooseTranslation, openScripture} from './scripture.js';
 import {understandInThread} from './understandingThread.js';
-
-const CARE = loadCare();
-
-async function writeCare(kind, {locale}, scripture) {
-  const care = {
-    ranges: CARE[kind].ranges,
-    text: inLocale(CARE[kind].text, locale),
-  };
-  return {
-    source: 'library',
-    care: true,
-    ...(await careAnswer({care}, scripture)),
-  };
-}
 
 async function writeAnswer(asking, evidence, scripture) {
   try {
@@ -40,13 +23,14 @@ async function writeAnswer(asking, evidence, scripture) {
 }
 
 async function write(asking, evidence, scripture) {
-  const written = evidence.care
-    ? {danger: evidence.care.id}
+  const written = evidence.danger
+    ? evidence
     : await writeAnswer(asking, evidence, scripture);
+  const care = evidence.care.find(({id}) => id === written.danger);
   // A mere hint of danger keeps its answer, which the app shows under a notice.
-  return written.danger
-    ? writeCare(written.danger, evidence, scripture)
-    : {...written, care: showsDanger(asking.question)};
+  return care
+    ? {source: 'library', care: true, ...(await careAnswer(care, scripture))}
+    : {...written, care: asking.care};
 }
 
 /** The answer to a checked request, as it is shown and saved, or null. */

@@ -23,9 +23,11 @@ async function linkParagraphs(paragraphs, scripture) {
   return joinParagraphs(await Promise.all(linking));
 }
 
-/** The note starts with its question, so that the reader sees what it is on. */
-export const traditionParts = (tradition, scripture) =>
-  tradition && linkParagraphs([tradition.title, ...tradition.note], scripture);
+/** The note starts with its own question, unless the reader has just asked it. */
+export function traditionParts({tradition, asksTitle}, scripture) {
+  const title = asksTitle ? [] : [tradition?.title];
+  return tradition && linkParagraphs([...title, ...tradition.note], scripture);
+}
 
 /**
  * The passages that an answer may draw on, best first. The library's own come
@@ -45,7 +47,7 @@ export function candidateRanges(evidence) {
 }
 
 /** Help first, then a fixed few passages: a search could turn up harmful ones. */
-export async function careAnswer({care}, scripture) {
+export async function careAnswer(care, scripture) {
   return {
     answerParts: await linkParagraphs(care.text, scripture),
     passages: await scripture.readDistinct(care.ranges, MAX_PASSAGES),
@@ -80,7 +82,7 @@ export async function libraryAnswer(evidence, scripture) {
     .slice(0, NAMED_IN_PROSE);
   const say = (name, ranges) =>
     ranges.length > 0 ? nameRanges(leadIns[name], ranges, scripture) : [];
-  const othersLeadIn = guide || asked.length > 0 ? 'more' : 'found';
+  const othersLeadIn = guide || asked.length > 0 ? 'more' : evidence.leadIn;
 
   return {
     answerParts: joinParagraphs([
@@ -89,7 +91,7 @@ export async function libraryAnswer(evidence, scripture) {
       written,
       say(tradition && !guide ? 'differ' : othersLeadIn, others),
     ]),
-    traditionsParts: await traditionParts(tradition, scripture),
+    traditionsParts: await traditionParts(evidence, scripture),
     passages,
   };
 }

@@ -84,7 +84,7 @@ async function verifyReply(reply, {evidence, scripture, given}) {
     (prose.isChanged || prose.parts.length === 0) &&
     linkedRanges(prose.parts).length === 0;
   const ranges = passages.map(({range}) => range);
-  const ownNote = await traditionParts(evidence.tradition, scripture);
+  const ownNote = await traditionParts(evidence, scripture);
   // A note that lost a sentence may have lost one side with it.
   const isNoteWhole = noted?.parts.length > 0 && !(noted.isChanged && ownNote);
   return {

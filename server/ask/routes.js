@@ -19,7 +19,14 @@ export default async function askRoutes(app) {
   const model = createModel(app);
   const ask = createAsking(app, model);
 
-  app.addHook('onListen', () => warmThread(app.content));
+  const closing = new AbortController();
+  // Not awaited: the other topics' hooks would wait their turn behind it.
+  app.addHook('onListen', async () => {
+    warmThread(app.content, closing.signal).catch((error) =>
+      app.log.error(error),
+    );
+  });
+  app.addHook('onClose', async () => closing.abort());
 
   async function countOf(request) {
     if (!request.user) {

@@ -1,6 +1,7 @@
 import {loadLibrary} from '../../content/ask/library.js';
 import {inLocale} from '../../content/writing.js';
 import {dangerKind} from '../../logic/ask/care.js';
+import {wordFeatures} from '../../logic/ask/features.js';
 import {
   rangesOverlap,
   verseId,
@@ -9,12 +10,16 @@ import {
 import {findReferences} from '../../logic/references/find.js';
 import {parseReference} from '../../logic/references/parse.js';
 import {createLanguageDetector} from './language.js';
+import {foldWords} from './library/foldWords.js';
 import {createMatcher} from './library/matcher.js';
 
 const GOSPELS = verseRange(verseId(40, 1, 1), verseId(43, 21, 25));
 
 /** Of the best passage's score. */
 const LEAST_SHARE = {besideDirect: 0.58, besideTitled: 0.85};
+
+/** Of the shorter one's words and pairs of words. */
+const SAME_WORDING = 0.4;
 
 /** The passages that a question names, and the question without them. */
 function readCitations(question, locales) {
@@ -49,6 +54,15 @@ const asksForScene = ({guide, isPersonal}, [best]) =>
   rangesOverlap(best.range, GOSPELS) &&
   !guide?.ranges.some((range) => rangesOverlap(range, best.range));
 
+/** Whether a note's title would read as the question over again. */
+function repeats(title, question) {
+  const [ours, theirs] = [title, question].map((text) =>
+    wordFeatures(foldWords(text)),
+  );
+  const shared = ours.filter((feature) => theirs.includes(feature)).length;
+  return shared >= SAME_WORDING * Math.min(ours.length, theirs.length);
+}
+
 /** An entry's passages, and these fields of it in one locale. */
 const localize = (entry, locale, ...fields) =>
   entry && {
@@ -60,10 +74,33 @@ const localize = (entry, locale, ...fields) =>
     ),
   };
 
+/** What a search and the library have on a question that may be on the Bible. */
+function weigh(matched, found, named) {
+  const {offer, fallback, hints} = matched;
+  const relevant =
+    found.relevant ||
+    (found.passages && (matched.tradition || (fallback && hints.length > 0)));
+  const offered = offer ?? (relevant ? null : fallback);
+  if (offered && named.length === 0 && !found.titled?.length) {
+    return {direct: [], retrieved: offered.ranges, leadIn: offered.leadIn};
+  }
+  const {passages = [], titled = []} = relevant ? found : {};
+  const isOpen = relevant && named.length + titled.length === 0;
+  return {
+    direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,
+    retrieved: worthShowing(passages, titled).map(({range}) => range),
+    leadIn: 'found',
+    guide: isOpen && !asksForScene(matched, passages) ? matched.guide : null,
+    guessed: isOpen ? matched.likelyTradition : null,
+  };
+}
+
 /**
- * Gives `understand(question, preferredLocales, retriever)`: all that an
- * answer is made from: the `locale`, the `named` and `retrieved` KJV ranges
- * and those that are its `direct` answer, and the library's `care`, `guide`, `tradition` and `leadIns` in that locale.
+ * Gives `understand(question, preferredLocales, retriever)`: all that an answer
+ * is made from. That is the `locale`, any clear `danger`, the `named` and
+ * `retrieved` KJV ranges and those that are its `direct` answer, the `leadIn`
+ * that suits them, and the library's `care`, `guide`, `tradition` and `leadIns`.
+ * `asksTitle` says that the question is worded much as the tradition's title is.
  */
 export function createUnderstanding() {
   const library = loadLibrary();
@@ -74,9 +111,10 @@ export function createUnderstanding() {
   return function understand(question, preferred, retriever) {
     const {rest: prose} = readCitations(question, preferred);
     const locale = detectLanguage(prose, preferred);
+    const care = library.care.map((entry) => localize(entry, locale, 'text'));
     const danger = dangerKind(question);
     if (danger) {
-      return {locale, care: localize(library.care[danger], locale, 'text')};
+      return {locale, care, danger};
     }
 
     const locales = [locale, ...preferred];
@@ -88,22 +126,19 @@ export function createUnderstanding() {
       matched.isWorldly || (named.length > 0 && hints.length === 0)
         ? {relevant: false}
         : retriever.retrieve(rest, locale, {hints, isPersonal});
-    const relevant = found.relevant || (found.passages && matched.tradition);
-    const {passages = [], titled = []} = relevant ? found : {};
-    const isOpen = relevant && named.length + titled.length === 0;
-    const guide =
-      isOpen && !asksForScene(matched, passages) ? matched.guide : null;
-    const guessed = isOpen ? matched.likelyTradition : null;
+    const {guide, guessed, ...passages} = weigh(matched, found, named);
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
+    const note = localize(tradition, locale, 'title', 'common', 'note');
     return {
+      ...passages,
       locale,
+      care,
       named,
       isOutsideCanon,
       isPersonal,
-      direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,
-      retrieved: worthShowing(passages, titled).map(({range}) => range),
       guide: localize(guide, locale, 'text'),
-      tradition: localize(tradition, locale, 'title', 'common', 'note'),
+      tradition: note,
+      asksTitle: Boolean(note) && repeats(note.title, question),
       leadIns: Object.fromEntries(
         Object.entries(library.leadIns).map(([name, byLocale]) => [
           name,

@@ -1,41 +1,31 @@
 import {statSync} from 'node:fs';
-import {Worker} from 'node:worker_threads';
 
 import {INDEX_FILE} from '../../content/ask/index/indexFile.js';
+import {createThread} from '../threads.js';
 
 const WORKER = new URL('./understandingWorker.js', import.meta.url);
+
+/** Each language's tables are built at its first question. */
+const FIRST_QUESTIONS = {
+  en: 'How can I forgive my brother, as Matthew 18 says?',
+  es: '¿Cómo puedo perdonar a mi hermano, como dice Mateo 18?',
+  pt: 'Como posso perdoar meu irmão, como diz Mateus 18?',
+  tl: 'Paano ko mapapatawad ang kapatid ko, gaya ng sabi sa Mateo 18?',
+  ko: '마태복음 18장처럼 형제를 어떻게 용서하나요?',
+  'zh-Hans': '怎样照马太福音18章饶恕弟兄？',
+  'zh-Hant': '怎樣照馬太福音18章饒恕弟兄？',
+};
 
 /** One thread serves all the servers of a process that read the same content. */
 const threads = new Map();
 
 const modifiedAt = (path) => statSync(path).mtimeMs;
 
-function startThread(contentDir) {
-  const worker = new Worker(WORKER, {workerData: {contentDir}, execArgv: []});
-  const waiting = new Map();
-  let lastId = 0;
-
-  worker.on('message', ({id, evidence, error}) => {
-    const {resolve, reject} = waiting.get(id);
-    waiting.delete(id);
-    if (waiting.size === 0) {
-      worker.unref();
-    }
-    return error ? reject(error) : resolve(evidence);
-  });
-  // The next question starts a new thread.
-  worker.on('error', (error) => {
-    threads.delete(contentDir);
-    waiting.forEach(({reject}) => reject(error));
-  });
-
-  return (job) =>
-    new Promise((resolve, reject) => {
-      lastId += 1;
-      waiting.set(lastId, {resolve, reject});
-      worker.ref();
-      worker.postMessage({id: lastId, ...job});
-    });
+function run({dir}, job) {
+  if (!threads.has(dir)) {
+    threads.set(dir, createThread(WORKER, {contentDir: dir}));
+  }
+  return threads.get(dir).run(job);
 }
 
 /**
@@ -44,15 +34,18 @@ function startThread(contentDir) {
  */
 export function understandInThread(content, question, preferred) {
   const indexVersion = content.require(INDEX_FILE, modifiedAt);
-  if (!threads.has(content.dir)) {
-    threads.set(content.dir, startThread(content.dir));
-  }
-  return threads.get(content.dir)({indexVersion, question, preferred});
+  return run(content, {task: 'understand', indexVersion, question, preferred});
 }
 
-/** Loads the thread ahead of the first question, once the index is built. */
-export async function warmThread(content) {
-  if (content.find(INDEX_FILE, modifiedAt)) {
-    await understandInThread(content, '爱', ['en']);
+/** The care check, whose patterns take a long while to compile. It needs no index. */
+export const showsDangerInThread = (content, text) =>
+  run(content, {task: 'showsDanger', text});
+
+/** Readies one language at a time, so that a real question waits for one at most. */
+export async function warmThread(content, signal) {
+  for (const [locale, question] of Object.entries(FIRST_QUESTIONS)) {
+    if (!signal.aborted && content.find(INDEX_FILE, modifiedAt)) {
+      await understandInThread(content, question, [locale]);
+    }
   }
 }

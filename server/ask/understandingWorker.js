@@ -1,5 +1,7 @@
-import {parentPort, workerData} from 'node:worker_threads';
+import {workerData} from 'node:worker_threads';
 
+import {showsDanger} from '../../logic/ask/care.js';
+import {answerJobs} from '../threads.js';
 import {openRetriever} from './retrieval/retriever.js';
 import {createUnderstanding} from './understand.js';
 
@@ -15,12 +17,10 @@ function retrieverFor(indexVersion) {
   return opened.retriever;
 }
 
-parentPort.on('message', ({id, indexVersion, question, preferred}) => {
-  try {
-    const retriever = retrieverFor(indexVersion);
-    const evidence = understand(question, preferred, retriever);
-    parentPort.postMessage({id, evidence});
-  } catch (error) {
-    parentPort.postMessage({id, error});
-  }
-});
+const TASKS = {
+  showsDanger: ({text}) => showsDanger(text),
+  understand: ({indexVersion, question, preferred}) =>
+    understand(question, preferred, retrieverFor(indexVersion)),
+};
+
+answerJobs((job) => TASKS[job.task](job));

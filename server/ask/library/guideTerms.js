@@ -40,8 +40,8 @@ const isInside = (a, b) =>
 export function compileGuides(guides, locale) {
   const terms = guides.flatMap((guide) => {
     const listed = guide.terms[locale].map((term) => compileTerm(term, locale));
-    const title = compileTerm(guide.title[locale], locale);
-    const isListed = listed.some(({words}) => words === title.words);
+    const title = guide.title && compileTerm(guide.title[locale], locale);
+    const isListed = !title || listed.some(({words}) => words === title.words);
     return [...listed, ...(isListed ? [] : [{...title, isTitle: true}])].map(
       (term) => ({guide, ...term}),
     );

@@ -1,5 +1,6 @@
 import {foldWords} from './foldWords.js';
 import {compileGuides} from './guideTerms.js';
+import {compileRequests} from './requests.js';
 import {compileTraditions} from './traditionCues.js';
 import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
@@ -62,18 +63,22 @@ function likenessNeeded(isOpen, guide) {
  * about, the contested question (`tradition`) that it raises, each or null, and
  * `hints` for the retriever from everything that it names. `likelyTradition`
  * is a guess by shared words, for a question that is known to be on the Bible.
+ * `offer` and `fallback` are those of requests.js.
  */
 export function createMatcher(library) {
   const compiled = new Map();
 
   function inLocale(locale) {
     if (!compiled.has(locale)) {
+      const wording = compileWording(library.wording[locale], locale);
+      const locales = READ_AS[locale] ?? [locale];
       compiled.set(locale, {
         findTerms: compileGuides(library.guides, locale),
         byCues: compileTraditions(library, 'cues', locale),
         byLooseCues: compileTraditions(library, 'looseCues', locale),
         byLikeness: compileLikeness(library, locale),
-        wording: compileWording(library.wording[locale], locale),
+        readRequest: compileRequests(library.occasions, wording, locales),
+        wording,
       });
     }
     return compiled.get(locale);
@@ -81,13 +86,14 @@ export function createMatcher(library) {
 
   return function match(question, locale) {
     const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
-    const {wording} = readers[0];
+    const {wording, readRequest} = readers[0];
     const words = foldWords(question);
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
     const findTradition = (by) =>
       readers.map((reader) => reader[by](words)).find(Boolean);
     const isOpen = !isStory && !wording.asksWhatHappened(words);
+    const request = isOpen && !wording.asksWho(words) ? readRequest(words) : {};
     const nearest = readers
       .map((reader) => reader.byLikeness(question))
       .reduce((a, b) => (b.score > a.score ? b : a));
@@ -96,7 +102,7 @@ export function createMatcher(library) {
     const ifAlike = (needed) => (likeness >= needed ? nearest.tradition : null);
     const tradition =
       findTradition('byCues') ??
-      (isOpen
+      (isOpen && !request.offer
         ? (findTradition('byLooseCues') ?? ifAlike(LIKENESS.sure))
         : null);
     const found = readers.flatMap((reader) => reader.findTerms(words));
@@ -124,8 +130,20 @@ export function createMatcher(library) {
       !isStory &&
       !tradition &&
       !(guide && isPersonal) &&
+      !request.fallback &&
       wording.isWorldly(words);
     const likelyTradition = ifAlike(likenessNeeded(isOpen, guide));
-    return {guide, tradition, likelyTradition, hints, isPersonal, isWorldly};
+    const isTaken = tradition || (guide?.comforts && isPersonal);
+    const offer = request.offer ?? request.anyVerse;
+    return {
+      guide,
+      tradition,
+      likelyTradition,
+      hints,
+      isPersonal,
+      isWorldly,
+      offer: isTaken ? null : offer,
+      fallback: request.fallback,
+    };
   };
 }

@@ -23,6 +23,14 @@ export function compileWording(lists, locale) {
   const worldly = pattern('worldly');
   const sacred = pattern('sacred');
   const relating = pattern('relating');
+  const verse = pattern('verse');
+  const requesting = pattern('requesting');
+  const author = pattern('author');
+  const secular = pattern('secular');
+  const verses = pattern('verse', 'g');
+  const requests = pattern('requesting', 'g');
+  const withoutSongVerse = (words) =>
+    secular.test(words) ? words.replace(verses, ' ') : words;
   // Korean shows the speaker and the tense in its endings.
   const marks = (name) =>
     locale === 'ko' ? RegExp(lists[name].replaceAll(' ', '|')) : pattern(name);
@@ -30,6 +38,7 @@ export function compileWording(lists, locale) {
   const story = marks('story');
   const who = marks('who');
   const open = marks('open');
+  const saying = marks('saying');
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
   return {
@@ -42,7 +51,15 @@ export function compileWording(lists, locale) {
     asksOpenly: (words) =>
       open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words),
     /** Recipes, sport, code: words that may be in the Bible, on other matters. */
-    isWorldly: (words) => worldly.test(words) && !sacred.test(words),
+    isWorldly: (words) =>
+      worldly.test(words) && !sacred.test(withoutSongVerse(words)),
+    /** "Which verse says...?" seeks one text, and a song has verses too. */
+    asksForVerse: (words) =>
+      verse.test(words) && !saying.test(words) && !secular.test(words),
+    isRequest: (words) => requesting.test(words),
+    withoutRequest: (words) =>
+      words.replace(verses, ' ').replace(requests, ' '),
+    asksWhatItSays: (words) => author.test(words) && saying.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
