@@ -11,8 +11,8 @@ const TOKEN = new RegExp(
  * space or punctuation before it one more, so that a break can be told both
  * from no break and from a skipped character.
  */
-export const WORD_WIDTH = 1;
-export const CHARACTER_WIDTH = 2;
+const WORD_WIDTH = 1;
+const CHARACTER_WIDTH = 2;
 export const BREAK_WIDTH = 1;
 
 /**

@@ -1,21 +1,32 @@
-import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {randomBytes, timingSafeEqual} from 'node:crypto';
 import {availableParallelism} from 'node:os';
-import {promisify} from 'node:util';
 
 import pLimit from 'p-limit';
 
 import {ApiError} from '../errors.js';
+import {createThread} from '../threads.js';
 
 // OWASP's advice for scrypt: N = 2^17, r = 8, p = 1, which takes 128 MB.
 const DEFAULT_COST = 2 ** 17;
 const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
-// Leaves a core for other requests, and two of Node's four pool threads for files.
+// Leaves a core for other requests.
 const HASHES_AT_ONCE = availableParallelism() > 2 ? 2 : 1;
 const MAX_WAITING = 100;
 
-const deriveKey = promisify(scrypt);
+const idleThreads = [];
+
+async function deriveKey(...request) {
+  const thread =
+    idleThreads.pop() ??
+    createThread(new URL('./hashWorker.js', import.meta.url));
+  try {
+    return Buffer.from(await thread.run(request));
+  } finally {
+    idleThreads.push(thread);
+  }
+}
 
 let commonPasswords;
 
