@@ -1,6 +1,6 @@
 /** Turns the documents that match a question into evidence for each verse. */
 import {CHAPTER_AT, linkTo} from '../../../content/ask/index/verseOrder.js';
-import {highest, newScores} from './scores.js';
+import {highest, mapScores, newScores} from './scores.js';
 
 /** Collections of short texts, where one is better for having no other words. */
 const COVER_EXPONENTS = {
@@ -32,7 +32,7 @@ function addLinks(links) {
       squares[place] += square;
     }
   }
-  return squares.map(Math.sqrt);
+  return mapScores(squares, Math.sqrt);
 }
 
 /** Near 0 unless one document by itself says nearly what the question says. */
@@ -49,7 +49,8 @@ function closestLinks(links) {
 
 function scoreDocuments(name, {matched, covered}, asksOf, asks) {
   const exponent = COVER_EXPONENTS[name] ?? 0;
-  return matched.map(
+  return mapScores(
+    matched,
     (score, at) =>
       score &&
       score *
@@ -88,7 +89,7 @@ export function gatherEvidence(index, tallies, {hints, concepts, asks}) {
     verses: tallies.verses.matched,
     nearby: tallies.nearby.matched,
     subjects: tallies.subjects.matched,
-    chapter: Float32Array.from(
+    chapter: mapScores(
       CHAPTER_AT,
       (chapter) => tallies.chapter.matched[chapter],
     ),

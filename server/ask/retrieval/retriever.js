@@ -10,6 +10,7 @@ import {choosePassages} from './passages.js';
 import {buildQuery, titledRanges} from './query.js';
 import {rankVerses} from './ranking.js';
 import {confidenceIn, LEAST_CONFIDENCE} from './relevance.js';
+import {recycleScores} from './scores.js';
 import {readSignals} from './signals.js';
 import {readWords} from './words.js';
 
@@ -48,6 +49,7 @@ export function openRetriever({contentDir}) {
     if (concepts.length + hints.length === 0) {
       return NOTHING;
     }
+    recycleScores();
     const tallies = matchConcepts(index, concepts, language);
     const asks = askedFor(question, language);
     const evidence = gatherEvidence(index, tallies, {hints, concepts, asks});
