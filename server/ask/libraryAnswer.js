@@ -42,7 +42,8 @@ export function candidateRanges(evidence) {
     return [...named, ...own];
   }
   const first = tradition ? [] : direct;
-  const leading = isPersonal && tradition ? own : own.slice(0, OWN_PASSAGES);
+  const needsCare = guide?.comforts || (isPersonal && tradition);
+  const leading = needsCare ? own : own.slice(0, OWN_PASSAGES);
   return [...named, ...first, ...leading, ...retrieved, ...own];
 }
 
