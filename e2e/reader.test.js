@@ -173,6 +173,8 @@ test('the search box takes references, book names and too much', async (t) => {
   await phone.sees('não o incluem');
   await box.fill('a'.repeat(201));
   await phone.sees('até 200 caracteres');
+  await box.fill('João 3:99');
+  await phone.sees('Essa passagem não existe');
   await box.fill('marcos');
   await phone.byRole('button', 'Abrir Marcos').waitFor();
   await phone.byId('searchPage.result').first().waitFor();

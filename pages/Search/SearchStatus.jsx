@@ -6,11 +6,21 @@ import EmptyState from '../../components/states/EmptyState';
 import LoadingState from '../../components/states/LoadingState';
 import NoticeBanner from '../../components/states/NoticeBanner';
 import Caption from '../../components/text/Caption';
+import {findTranslation} from '../../logic/bible/translations';
 import {formatNumber} from '../../logic/localization/formats';
+import {findReferences} from '../../logic/references/find';
 import {MAX_QUERY_LENGTH} from '../../logic/search/query';
 import {FiltersContext, OutcomeContext} from './SearchState';
 
 const pageId = 'searchPage';
+
+function emptyKey(query, locales) {
+  if (query === '') {
+    return 'hint';
+  }
+  const [cited] = findReferences(query, {locales});
+  return cited?.ranges.length === 0 ? 'noPassage' : 'nothing';
+}
 
 /** The total, or why there is none. */
 export default function SearchStatus() {
@@ -51,6 +61,7 @@ export default function SearchStatus() {
   if (search.isAwaitingServer) {
     return <LoadingState />;
   }
-  const key = search.query === '' ? 'hint' : 'nothing';
+  const locales = [findTranslation(translationId).locale, locale];
+  const key = emptyKey(search.query, locales);
   return <EmptyState icon="text-search" message={t(`${pageId}.${key}`)} />;
 }
