@@ -79,7 +79,7 @@ export async function buildServer(
   acceptJsonBodies(app);
   app.addHook('preValidation', dropBlankParameters);
 
-  await sendSecurityHeaders(app);
+  sendSecurityHeaders(app);
   await limitRates(app);
   await enableFiles(app);
   serveWebApp(app, webDir);
