@@ -4,8 +4,8 @@ import {
   createdPrayerSchema,
   createPrayerSchema,
 } from '../../logic/api/prayers.js';
-import {showsDanger} from '../../logic/ask/care.js';
 import {CREATED_PRAYERS_A_DAY} from '../../logic/pray/rules.js';
+import {showsDangerInThread} from '../ask/understandingThread.js';
 import {emptyWriteAheadLog} from '../database/sqlite.js';
 import {createModel} from '../model/model.js';
 import {whileConnected} from '../model/whileConnected.js';
@@ -25,7 +25,7 @@ export default async function createdRoutes(app) {
   const model = createModel(app);
 
   /** The set prayer also stands in where the model declines to write one. */
-  async function writeAndSave(request, signal) {
+  async function writeAndSave(request, inDanger, signal) {
     const {feeling, language} = request.body;
     const note = request.body.note ?? '';
     const {psalm, text: setText} = setPrayerFor(feeling, language);
@@ -33,7 +33,7 @@ export default async function createdRoutes(app) {
       model &&
       (await modelPrayer(
         model,
-        {feeling, note, language},
+        {feeling, note, language, inDanger},
         request,
         signal,
       ).catch(unlessSpent));
@@ -60,7 +60,7 @@ export default async function createdRoutes(app) {
     async (request, reply) => {
       const {body, timeZone, user} = request;
       const signal = whileConnected(reply);
-      const care = showsDanger(body.note ?? '');
+      const care = await showsDangerInThread(app.content, body.note ?? '');
       const {refund, remaining} = await dailyCounts.reserve(
         {
           counter: 'createdPrayers',
@@ -71,7 +71,11 @@ export default async function createdRoutes(app) {
         {care},
       );
       try {
-        return {...(await writeAndSave(request, signal)), care, remaining};
+        return {
+          ...(await writeAndSave(request, care, signal)),
+          care,
+          remaining,
+        };
       } catch (error) {
         await refund();
         if (signal.aborted) {

@@ -1,6 +1,5 @@
 import {z} from 'zod';
 
-import {showsDanger} from '../../logic/ask/care.js';
 import {findReferences} from '../../logic/references/find.js';
 
 const MAX_PRAYER_LENGTH = 2500;
@@ -27,13 +26,13 @@ const isUsable = (text, language) =>
 
 /** The model's prayer, or null where it wrote nothing that can be shown. */
 export async function modelPrayer(model, wish, asker, signal) {
-  const {language, note} = wish;
+  const {language} = wish;
   const {text} = await model.complete({
     asker,
     signal,
     name: 'prayer',
     system: RULES.join('\n'),
-    prompt: JSON.stringify({...wish, inDanger: showsDanger(note)}),
+    prompt: JSON.stringify(wish),
     schema: z.object({text: z.string()}),
     review: async (reply) =>
       isUsable(reply.text, language) ? null : COMPLAINT,
