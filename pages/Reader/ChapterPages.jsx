@@ -1,14 +1,13 @@
-import {useDeferredValue} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
 import {placePath} from '../../logic/bible/places';
 import ChapterView from './ChapterView';
 import useNeighbours from './useNeighbours';
 
-const inBibleOrder = ({place: a}, {place: b}) =>
-  a.book - b.book || a.chapter - b.chapter;
+const inBibleOrder = (a, b) => a.book - b.book || a.chapter - b.chapter;
 
-function ChapterPage(props) {
+const ChapterPage = memo(function ChapterPage(props) {
   const {isShown, ...viewProps} = props;
   // Showing a page that is ready redraws nothing of it before the frame.
   const drawsWhole = useDeferredValue(isShown);
@@ -19,26 +18,31 @@ function ChapterPage(props) {
       <ChapterView {...viewProps} drawsWhole={drawsWhole} />
     </View>
   );
-}
+});
 
 /** The chapter in view, and unseen beside it the first screens of its neighbours. */
 export default function ChapterPages(props) {
   const {onTopVerse, place, pointsToVerse, text} = props;
   const neighbours = useNeighbours(place, text);
-  const isInView = (page) => placePath(page.place) === placePath(place);
-  const ready = neighbours.find(isInView);
-  const pages = [
-    {place: ready?.place ?? place, text},
-    ...neighbours.filter((page) => page !== ready),
-  ];
+  const shown = useMemo(() => ({place, text}), [place, text]);
+  // Taking down the page that was left can wait until after the frame.
+  const left = useDeferredValue(shown);
 
-  return pages
-    .sort(inBibleOrder)
-    .map((page) => (
+  const pages = new Map(
+    [left, ...neighbours].map((page) => [placePath(page.place), page]),
+  );
+  const ready = neighbours.find(
+    (page) => placePath(page.place) === placePath(place),
+  );
+  pages.set(placePath(place), {place: ready?.place ?? place, text});
+
+  return [...pages]
+    .sort(([, a], [, b]) => inBibleOrder(a.place, b.place))
+    .map(([path, page]) => (
       <ChapterPage
         {...page}
-        isShown={isInView(page)}
-        key={placePath(page.place)}
+        isShown={path === placePath(place)}
+        key={path}
         onTopVerse={onTopVerse}
         pointsToVerse={Boolean(pointsToVerse && page.place.verse)}
       />

@@ -32,10 +32,10 @@ function ResultRow(props) {
       role="button"
       style={({pressed}) => [styles.row, look.row, pressed && look.pressed]}
       testID="searchPage.result">
-      <InlineText style={look.reference}>
+      <InlineText style={[styles.text, look.reference]}>
         {formatReference([range], look.locale)}
       </InlineText>
-      <InlineText lang={look.textLocale} style={look.text}>
+      <InlineText lang={look.textLocale} style={[styles.text, look.text]}>
         {markedText(result, look.match)}
       </InlineText>
     </Pressable>
@@ -46,4 +46,6 @@ export default memo(ResultRow);
 
 const styles = StyleSheet.create({
   row: {borderRadius: SPACING, gap: 2, padding: SPACING * 1.2},
+  // The browser would centre the text of a button.
+  text: {textAlign: 'left'},
 });
