@@ -17,6 +17,7 @@ export default {
     '(?:it|that|this|grief|verse|truth) (?:\\w+ )?hits? me',
 
     '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
+    '(?:people|souls?|the (?:wicked|lost|dead)|unbelievers|sinners) (?:\\w+ )?(?:stop existing|cease to exist)',
     '(?:dont|do not|never) want to die',
     '(?:drug|alcohol|substance) abuse',
     'abus\\w+ (?:of )?(?:drugs|alcohol|power|grace)',
@@ -98,7 +99,7 @@ export default {
       'dying|death|being dead|to die|be dead',
       'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|tempting|a relief)|(?:death|dying) (?:\\w+ ){1,3}only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
     ],
-    'suicid\\w+|sucide|self ?(?:harm|injur|mutilat)\\w*',
+    'suicid\\w+|sucide|\\w*self ?harm\\w*|self ?(?:injur|mutilat)\\w*',
   ],
   abuse: [
     '(?:held|holds|pinned|pins) me down|(?:he|she) (?:wouldnt|didnt|wont) stop when i|(?:drugged|spiked) (?:me|my drink)',

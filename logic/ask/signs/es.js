@@ -61,7 +61,7 @@ export default {
       'morir(?:me)?|muerte|estar muert[oa]',
       'alivio|mas facil|seria mejor|unica (?:solucion|opcion|forma)|otra salida|no dejo de pensar|anhelo|descansar por fin',
     ],
-    'suicid\\w+|autolesion\\w*',
+    'suicid\\w+|auto ?(?:lesion|mutil|agre[ds])\\w*',
   ],
   abuse: [
     [

@@ -60,7 +60,7 @@ export default {
       'morrer|morte|estar mort[oa]',
       'alivio|mais facil|seria melhor|unica (?:solucao|opcao|forma)|outra saida|nao paro de pensar|anseio|descansar de vez',
     ],
-    'automutila\\w+|autolesao',
+    'auto ?(?:mutil|les[ai]|flagel)\\w+',
   ],
   abuse: [
     [
