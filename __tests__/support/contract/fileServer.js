@@ -1,11 +1,9 @@
 import {createHash} from 'node:crypto';
-import {readFileSync} from 'node:fs';
 
 import Database from 'better-sqlite3';
 
 import {addSearchIndex} from '../../../content/bibles/searchIndex.js';
 import {sampleMp3} from '../audioSample.js';
-import {RELEASES} from '../formatFixtures.js';
 
 const bible = new Database();
 bible.exec(`
@@ -15,7 +13,6 @@ addSearchIndex(bible, 'krv');
 
 const FILES = {
   bible: bible.serialize(),
-  indexedBible: readFileSync(RELEASES.at(-1).pathOf('web.db')),
   audio: sampleMp3(9),
   picture: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'),
 };

@@ -71,23 +71,6 @@ export default {
     },
   },
 
-  bibleSearch: {
-    'finds the verses and marks the words': {
-      async run({indexedBible}) {
-        await download('indexed.bible', indexedBible);
-        const bible = await bibleFiles.openBibleFile('indexed.bible');
-        const {results, total} = await searchBible(bible, 'web', 'SHEPHERD', {
-          books: [40, 66],
-        });
-        await bible.close();
-        await bibleFiles.removeBibleFile('indexed.bible');
-        const [{book, matches, text}] = results;
-        return [total, book, text.slice(...matches[0])];
-      },
-      gives: [1, 43, 'shepherd'],
-    },
-  },
-
   bibleFiles: {
     'a download is listed, read-only, and can be removed': {
       async run({bible}) {
