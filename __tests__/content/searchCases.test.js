@@ -58,8 +58,8 @@ const RESPELLED = {
     'Jerusalén=Jerusalem oscuridad=obscuridad Josafat=Josaphat Belén=Beth-lehem',
   kjv: 'Judea=Judæa savior=saviour neighbor=neighbour show=shew forever=for-ever',
   krv: '있을지어다=있을찌어다 일꾼=일군 파수꾼=파숫군 셋째=세째 일찍이=일찌기',
-  cuvs: '什么=甚么 够=彀 约旦河=约但河 為什麼=为甚么 阿门=阿们',
-  cuvt: '怜悯=憐憫 什麼=甚麼 什么=甚麼 仿佛=彷彿 紀念=記念 阿門=阿們',
+  cuvs: '什么=甚么 够=彀 约旦河=约但河 為什麼=为甚么 阿门=阿们 上帝=神',
+  cuvt: '怜悯=憐憫 什麼=甚麼 什么=甚麼 仿佛=彷彿 紀念=記念 阿門=阿們 上帝愛世人=神愛世人',
 };
 
 for (const [id, pairs] of Object.entries(RESPELLED)) {

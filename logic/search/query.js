@@ -19,14 +19,22 @@ const IGNORED = /[\p{Cf}\u1100-\u11ff]/gu;
 export const isQueryTooLong = (query) =>
   query.length > 2 * MAX_QUERY_LENGTH || [...query].length > MAX_QUERY_LENGTH;
 
+/** The terms of a word's other printed form, if it has one. */
+function otherForm(tokens) {
+  const joined = tokens.map((token) => token.text).join('');
+  if (isCharacter(tokens[0])) {
+    // The Union Version is printed with either word for God, and ours has 神.
+    return joined.includes('上帝') && [...joined.replaceAll('上帝', '神')];
+  }
+  return (
+    tokens.length > 1 && !tokens.slice(1).some(followsApostrophe) && [joined]
+  );
+}
+
 /** The ways in which a typed word may be printed, each a row of terms. */
 function readingsOf(tokens, isQuoted) {
   const parts = tokens.map((token) => token.text);
-  const mayBeJoined =
-    parts.length > 1 &&
-    !isCharacter(tokens[0]) &&
-    !tokens.slice(1).some(followsApostrophe);
-  return (mayBeJoined ? [parts, [parts.join('')]] : [parts]).map((reading) =>
+  return [parts, otherForm(tokens)].filter(Boolean).map((reading) =>
     reading.map((term, index) => ({
       term,
       isPrefix:
