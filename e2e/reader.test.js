@@ -140,6 +140,26 @@ test('a chapter’s last verse rises clear of the verse actions', async (t) => {
   );
 });
 
+test('Escape closes the verse actions', async (t) => {
+  const phone = await app.open(t, {path: '/bible/bsb/19/23'});
+  await tapVerse(phone, 1);
+  await phone.byId('verseActions').waitFor();
+  await phone.page.keyboard.press('Escape');
+  await phone.byId('verseActions').waitFor({state: 'detached'});
+});
+
+test('a chapter that needed the server opens once the connection returns', async (t) => {
+  const phone = await app.open(t, {path: '/bible/bsb/19/23'});
+  await waitForChapter(phone, 'Psalm 23');
+  await phone.goOffline();
+  await phone.press(/choose a book and chapter/);
+  await phone.press('John');
+  await phone.press('10');
+  await phone.byRole('button', phone.t('common.retry')).waitFor();
+  await phone.context.setOffline(false);
+  await waitForChapter(phone, 'John 10');
+});
+
 test('a footnote opens on a tap', async (t) => {
   const phone = await app.open(t, {path: '/bible/bsb/19/23'});
   await phone.byRole('link', 'Footnote').first().click();

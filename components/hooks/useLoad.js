@@ -1,9 +1,11 @@
 import {useCallback, useEffect, useState} from 'react';
 
+import {onReconnect} from '../../data/device/connection';
+
 /**
  * Runs `load` (from useCallback) whenever it changes, ignoring late replies.
  * `data` is the reply to this very `load`; `latest` is the last reply to any,
- * for lists that update in place.
+ * for lists that update in place. What failed offline runs again once online.
  */
 export default function useLoad(load) {
   const [outcome, setOutcome] = useState({});
@@ -32,9 +34,15 @@ export default function useLoad(load) {
 
   const reload = useCallback(() => setAttempt((count) => count + 1), []);
   const settled = outcome.load === load && outcome.attempt === attempt;
+  const error = settled ? outcome.error : undefined;
+  useEffect(
+    () => (error?.code === 'offline' ? onReconnect(reload) : undefined),
+    [error, reload],
+  );
+
   return {
     data: settled ? outcome.data : undefined,
-    error: settled ? outcome.error : undefined,
+    error,
     latest: outcome.latest,
     loading: !settled,
     reload,

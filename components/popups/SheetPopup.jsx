@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADIUS, SPACING, column} from '../../styles/metrics';
 import IconAction from '../buttons/IconAction';
+import useEscapeKey from '../hooks/useEscapeKey';
 import useHasBeen from '../hooks/useHasBeen';
 import useSideInsets from '../hooks/useSideInsets';
 import useStrings from '../hooks/useStrings';
@@ -29,6 +30,8 @@ function Sheet(props) {
   const {t} = useStrings();
   const {bottom} = useSafeAreaInsets();
   const sides = useSideInsets();
+  // A modal that covers the screen hears the key by itself.
+  useEscapeKey(inline && visible && onClose);
   const surface = {
     backgroundColor: colors.card,
     boxShadow: `0 -2px 12px ${colors.shadow}`,

@@ -1,9 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
 import {createAction, createSlice} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {eventChannel} from 'redux-saga';
 import {put, takeEvery} from 'redux-saga/effects';
 
+import {onReconnect} from '../device/connection';
 import {watchStorageAccess} from '../device/storageAccess';
 
 export const foregrounded = createAction('appStatus/foregrounded');
@@ -42,18 +42,9 @@ export const {sheetOpened, sheetClosed, toastShown, toastDismissed} =
 export const {selectIsUnderSheet, selectStorageProblem, selectToast} =
   slice.selectors;
 
-// By default NetInfo pings a Google address to test the connection.
-NetInfo.configure({reachabilityShouldRun: () => false});
-
 const deviceEvents = () =>
   eventChannel((emit) => {
-    let wasConnected = true;
-    const stopNetwork = NetInfo.addEventListener(({isConnected}) => {
-      if (isConnected && !wasConnected) {
-        emit(reconnected());
-      }
-      wasConnected = isConnected !== false;
-    });
+    const stopNetwork = onReconnect(() => emit(reconnected()));
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         emit(foregrounded());
