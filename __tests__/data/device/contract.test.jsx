@@ -5,6 +5,7 @@ import {basename} from 'node:path';
 
 import {parseSync} from '@babel/core';
 import Clipboard from '@react-native-clipboard/clipboard';
+import NetInfo from '@react-native-community/netinfo';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import axios from 'axios';
 import moment from 'moment';
@@ -23,6 +24,12 @@ import {filesUnder, readText} from '../../support/projectFiles';
 const server = createServer(serveFile);
 const setBarStyle = jest.spyOn(StatusBar, 'setBarStyle');
 DeviceInfo.getVersion.mockReturnValue('0.1.0');
+
+const networkListeners = new Set();
+NetInfo.addEventListener.mockImplementation((listener) => {
+  networkListeners.add(listener);
+  return () => networkListeners.delete(listener);
+});
 
 async function pickInDialog(time, open) {
   const dialog = NativeModules.RNCTimePicker.open;
@@ -46,6 +53,8 @@ const world = {
     global.IS_REACT_ACT_ENVIRONMENT = false;
   },
   isWindowDark: () => setBarStyle.mock.lastCall[0] === 'light-content',
+  setConnected: (isConnected) =>
+    networkListeners.forEach((listener) => listener({isConnected})),
   readAddress: async (url) => (await axios(url)).data,
   readClipboard: () => Clipboard.setString.mock.lastCall[0],
   readShared: () => Share.open.mock.lastCall[0].message,

@@ -1,5 +1,6 @@
 import {appVersion} from '../../../data/device/appVersion';
 import {matchWindow} from '../../../data/device/appWindow';
+import {onReconnect} from '../../../data/device/connection';
 import * as exportFile from '../../../data/device/exportFile';
 import * as notifications from '../../../data/device/notifications';
 import {keepPictures, pictureAddress} from '../../../data/device/pictures';
@@ -34,6 +35,23 @@ export default {
         [undefined, true],
         [undefined, false],
       ],
+    },
+  },
+
+  connection: {
+    'tells of each return, until it is stopped': {
+      run({setConnected}) {
+        let returns = 0;
+        const stop = onReconnect(() => returns++);
+        const counts = [false, true, false, true].map((isConnected) => {
+          setConnected(isConnected);
+          return returns;
+        });
+        stop();
+        [false, true].forEach(setConnected);
+        return [...counts, returns];
+      },
+      gives: [0, 1, 1, 2, 2],
     },
   },
 

@@ -20,6 +20,8 @@ const readAddress = async (url) => (await fetch(url)).text();
 const world = {
   show: (element) => flushSync(() => root.render(element)),
   isWindowDark: () => document.documentElement.style.colorScheme === 'dark',
+  setConnected: (isConnected) =>
+    window.dispatchEvent(new Event(isConnected ? 'online' : 'offline')),
   readAddress,
   readClipboard: () => navigator.clipboard.readText(),
   readShared: () => given.text,
