@@ -11,9 +11,8 @@ import useSideInsets from '../hooks/useSideInsets';
 import useStrings from '../hooks/useStrings';
 import Headline from '../layout/Headline';
 import {keyboardScrolling} from '../layout/keyboardScrolling';
+import {slideTime} from './slideTime';
 import {SheetToast} from './ToastPopup';
-
-const ANIMATION_MS = 180;
 
 function Sheet(props) {
   const {
@@ -32,6 +31,7 @@ function Sheet(props) {
   const sides = useSideInsets();
   // A modal that covers the screen hears the key by itself.
   useEscapeKey(inline && visible && onClose);
+  const slideMs = slideTime();
   const surface = {
     backgroundColor: colors.card,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
@@ -41,12 +41,12 @@ function Sheet(props) {
 
   return (
     <Modal
-      animationInTiming={ANIMATION_MS}
-      animationOutTiming={ANIMATION_MS}
+      animationInTiming={slideMs}
+      animationOutTiming={slideMs}
       aria-label={inline ? undefined : title}
       backdropOpacity={0.45}
-      backdropTransitionInTiming={ANIMATION_MS}
-      backdropTransitionOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={slideMs}
+      backdropTransitionOutTiming={slideMs}
       coverScreen={!inline}
       hasBackdrop={!inline}
       isVisible={visible}

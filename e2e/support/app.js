@@ -13,7 +13,11 @@ import {openPhone} from './phone.js';
 export function appUnderTest(serverOptions) {
   const app = {
     async open(t, options) {
-      const phone = await openPhone(app.browser, app.address, options);
+      const phone = await openPhone(app.browser, app.address, {
+        // On a busy machine a sliding sheet can move between press and release.
+        reducedMotion: 'reduce',
+        ...options,
+      });
       t.after(async () => {
         await phone.context.close();
         assert.deepEqual(phone.errors, []);
