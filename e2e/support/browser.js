@@ -3,7 +3,13 @@ import {delimiter, join} from 'node:path';
 
 import {chromium} from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The shell comes first: a full browser spends half a test's time on its own window.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const PHONE = {
   viewport: {width: 390, height: 844},
@@ -12,9 +18,10 @@ export const PHONE = {
 };
 
 function findChromium() {
-  const found = process.env.PATH.split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-    .find(existsSync);
+  const folders = process.env.PATH.split(delimiter);
+  const found = NAMES.flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  ).find(existsSync);
   if (!found) {
     throw new Error(`None of ${NAMES.join(', ')} is on PATH.`);
   }
