@@ -8,9 +8,9 @@ import useNeighbours from './useNeighbours';
 const inBibleOrder = (a, b) => a.book - b.book || a.chapter - b.chapter;
 
 const ChapterPage = memo(function ChapterPage(props) {
-  const {isShown, ...viewProps} = props;
+  const {isCovered, isShown, ...viewProps} = props;
   // Showing a page that is ready redraws nothing of it before the frame.
-  const drawsWhole = useDeferredValue(isShown);
+  const drawsWhole = useDeferredValue(isShown && !isCovered);
   return (
     <View
       aria-hidden={!isShown || undefined}
@@ -22,7 +22,7 @@ const ChapterPage = memo(function ChapterPage(props) {
 
 /** The chapter in view, and unseen beside it the first screens of its neighbours. */
 export default function ChapterPages(props) {
-  const {onTopVerse, place, pointsToVerse, text} = props;
+  const {isCovered, onTopVerse, place, pointsToVerse, text} = props;
   const neighbours = useNeighbours(place, text);
   const shown = useMemo(() => ({place, text}), [place, text]);
   // Taking down the page that was left can wait until after the frame.
@@ -41,6 +41,7 @@ export default function ChapterPages(props) {
     .map(([path, page]) => (
       <ChapterPage
         {...page}
+        isCovered={isCovered}
         isShown={path === placePath(place)}
         key={path}
         onTopVerse={onTopVerse}

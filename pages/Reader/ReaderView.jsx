@@ -88,6 +88,7 @@ function ReaderView(props) {
       <SwipeArea {...turns}>
         {text && (
           <ChapterPages
+            isCovered={!isFocused}
             onTopVerse={showVerse}
             place={place}
             pointsToVerse={pointsToVerse}
