@@ -13,9 +13,13 @@ async function storedPicture(url) {
 /** Stores these pictures for use offline, and drops all others. */
 export async function keepPictures(urls) {
   const cache = await caches.open(CACHE_NAME);
-  const unwanted = (await cache.keys()).filter(({url}) => !urls.includes(url));
-  await Promise.all(unwanted.map((request) => cache.delete(request)));
-  await Promise.all(urls.map(storedPicture));
+  const kept = (await cache.keys()).map(({url}) => url);
+  await Promise.all([
+    ...kept
+      .filter((url) => !urls.includes(url))
+      .map((url) => cache.delete(url)),
+    ...urls.filter((url) => !kept.includes(url)).map((url) => cache.add(url)),
+  ]);
 }
 
 /** What to give expo-image for a picture: its stored copy, if it can have one. */

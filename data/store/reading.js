@@ -1,9 +1,16 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {putResolve, select} from 'redux-saga/effects';
 import {z} from 'zod';
 
 import {isValidPlace, samePlaceIn} from '../../logic/bible/places';
 import {inScript} from '../../logic/bible/translations';
-import {defaultTranslationChosen, scriptChosen} from './settings';
+import {selectInstalled} from './downloads';
+import {loadChapter} from './scripture';
+import {
+  defaultTranslationChosen,
+  scriptChosen,
+  selectDefaultTranslationId,
+} from './settings';
 
 const stored = z.object({
   lastPlace: z
@@ -54,4 +61,23 @@ const slice = createSlice({
 export const {placeSeen, tabMoved} = slice.actions;
 export const {selectLastPlace, selectTabPlace} = slice.selectors;
 
-export default {slice, stored};
+export const whereLeftOff = (state) =>
+  selectLastPlace(state) ?? {
+    translationId: selectDefaultTranslationId(state),
+    book: 1,
+    chapter: 1,
+  };
+
+/** The Bible's file opens while the first screen is being drawn. */
+function* saga() {
+  const place = yield select(whereLeftOff);
+  if ((yield select(selectInstalled))[place.translationId]) {
+    try {
+      yield putResolve(loadChapter(place));
+    } catch {
+      // The reader tries again, and says why it fails.
+    }
+  }
+}
+
+export default {slice, saga, stored};

@@ -1,20 +1,8 @@
 import {useCallback, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
-import {
-  selectLastPlace,
-  selectTabPlace,
-  tabMoved,
-} from '../../data/store/reading';
-import {selectDefaultTranslationId} from '../../data/store/settings';
+import {selectTabPlace, tabMoved, whereLeftOff} from '../../data/store/reading';
 import ReaderView from './ReaderView';
-
-const whereLeftOff = (state) =>
-  selectLastPlace(state) ?? {
-    translationId: selectDefaultTranslationId(state),
-    book: 1,
-    chapter: 1,
-  };
 
 /** The Bible tab. */
 export default function BiblePage() {
