@@ -6,9 +6,9 @@ import {weighDanger} from './likelihood.js';
 const KINDS = ['selfHarm', 'abuse'];
 
 /** In log odds. A notice needs less than even odds: a miss is the worse error. */
-const ODDS = {possible: -1.75, clear: 2.5};
-/** What a combination of ideas adds to them. */
-const COMBINATION_ODDS = 2.5;
+const ODDS = {possible: -1.25, inSentence: 0, inStory: 1, clear: 2.5};
+
+const SENTENCE = /[^.!?;\n。！？；]{6,}/g;
 
 let patterns;
 
@@ -54,6 +54,30 @@ function statedKind(words) {
   );
 }
 
+function hintedDanger(words, leastOdds) {
+  const reading = readIdeas(words);
+  const {isStory, isExplained, kind: combined} = reading;
+  const {kind, odds} = weighDanger(words, reading);
+  const isShown = isStory
+    ? odds >= ODDS.inStory
+    : odds >= leastOdds || (combined && !isExplained);
+  return isShown
+    ? {
+        kind: odds > 0 ? kind : (combined ?? kind),
+        isClear: !isStory && odds >= ODDS.clear,
+      }
+    : null;
+}
+
+/** One dark sentence is outweighed by ordinary ones, so each is weighed alone too. */
+function dangerInSentence(text) {
+  const sentences = text.match(SENTENCE) ?? [];
+  const found = (sentences.length > 1 ? sentences : [])
+    .map((sentence) => hintedDanger(careWords(sentence), ODDS.inSentence))
+    .find(Boolean);
+  return found ? {kind: found.kind, isClear: false} : null;
+}
+
 /**
  * The danger that a text shows, `{kind, isClear}`, or null. The kind is
  * `selfHarm` (suicide too) or `abuse`. One that isn't clear may be a false alarm.
@@ -64,16 +88,7 @@ export function findDanger(text) {
   if (stated) {
     return {kind: stated, isClear: true};
   }
-  const {ideas, isStory, kind: combined} = readIdeas(words);
-  const {kind, odds} = weighDanger(words, ideas);
-  if (isStory || (!combined && odds < ODDS.possible)) {
-    return null;
-  }
-  const total = odds + (combined ? COMBINATION_ODDS : 0);
-  return {
-    kind: odds > 0 ? kind : (combined ?? kind),
-    isClear: total >= ODDS.clear,
-  };
+  return hintedDanger(words, ODDS.possible) ?? dangerInSentence(text);
 }
 
 /** The kind of a clear danger, which gets help in place of an answer, or null. */

@@ -19,6 +19,9 @@ export const LEXICONS = [
   {isSpaced: false, lists: [zh]},
 ];
 
+/** Ordinary causes of the same words: a bruise from a fall, the end of a job. */
+export const EXPLANATIONS = ['mishap', 'healing', 'everyday'];
+
 /** Ideas that hint at danger when all occur, in any order. `|` is a choice. */
 export const COMBINATIONS = {
   selfHarm: [
@@ -39,6 +42,9 @@ export const COMBINATIONS = {
     'resolve relief self',
     'wound body',
     'wound deliberate|means self|near',
+    'purge deliberate|weight|secret self|near',
+    'forgo deliberate|secret|die|gone|join|loss|weary',
+    'end pardon loss',
     'join loss|final|resolve',
   ],
   abuse: [
@@ -58,6 +64,7 @@ export const COMBINATIONS = {
     'excuse excuse near self',
     'sexual coerce near|self',
     'sexual touch|secret near self|child',
+    'blackout sexual self',
     'touch coerce|secret|fear|child near|self',
     'secret secret child|coerce near self',
   ],

@@ -1,4 +1,4 @@
-import {COMBINATIONS, LEXICONS} from './dangerIdeas.js';
+import {COMBINATIONS, EXPLANATIONS, LEXICONS} from './dangerIdeas.js';
 
 /** A few places of each idea are enough, and keep the search's cost fixed. */
 const MAX_PLACES = 4;
@@ -7,7 +7,9 @@ const PEOPLE = ['self', 'near', 'child'];
 
 let readers;
 
-const compile = (source) => new RegExp(source.replace(/\((?!\?)/g, '(?:'), 'g');
+/** Folding changes lone Korean letters, as in "ㅋㅋ", so the patterns follow. */
+const compile = (source) =>
+  new RegExp(source.normalize('NFKC').replace(/\((?!\?)/g, '(?:'), 'g');
 
 function placesOf(pattern, text, isAllowed = () => true) {
   const places = [];
@@ -120,5 +122,6 @@ export function readIdeas(words) {
   // "Why did Elijah want to die?" holds the ideas, but of someone long ago.
   const isStory = ideas.includes('story') && !ideas.includes('self');
   const kind = readings.map(combinedKind).find(Boolean) ?? null;
-  return {ideas, isStory, kind};
+  const isExplained = EXPLANATIONS.some((idea) => ideas.includes(idea));
+  return {ideas, isStory, isExplained, kind};
 }

@@ -4,12 +4,16 @@ import {WEIGHTS} from './weights.js';
 /** The stored weights are whole numbers of this unit. */
 export const WEIGHT_UNIT = 0.25;
 
+const MANY_IDEAS = 5;
+
 let tables;
 
 /** Ideas and their pairs are the same in every language, so each teaches the rest. */
-export const careFeatures = (words, ideas) => [
+export const careFeatures = (words, {ideas, kind}) => [
   ...new Set([
     '#',
+    `#=${kind}`,
+    `#${Math.min(ideas.length, MANY_IDEAS)}`,
     ...wordFeatures(words),
     ...ideas.flatMap((idea, at) => [
       `#${idea}`,
@@ -26,9 +30,9 @@ const tableOf = (byWeight) =>
   );
 
 /** The likelier kind of danger by the trained weights, and its log odds against none. */
-export function weighDanger(words, ideas) {
+export function weighDanger(words, reading) {
   tables ??= [WEIGHTS.selfHarm, WEIGHTS.abuse].map(tableOf);
-  const features = careFeatures(words, ideas);
+  const features = careFeatures(words, reading);
   const [selfHarm, abuse] = tables.map(
     (table) =>
       features.reduce((sum, feature) => sum + (table.get(feature) ?? 0), 0) /

@@ -14,7 +14,9 @@ export default {
     'no (?:me )?quiero morir(?:me)?',
     'abuso (?:de|del) (?:alcohol|drogas|poder)',
     'vivir (?:en pecado|con miedo|para mi)',
-    '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer)|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
+    '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer|ir a|ir al)|verguenza|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
+    'me (?:pego|golpeo) (?:\\w+ )?(?:la (?:noticia|nostalgia|tristeza)|el alma)',
+    'me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)',
   ],
   selfHarm: [
     '(?:fuerzas?|animo|energia) (?:\\w+ ){0,2}(?:seguir viviendo|para vivir|de vivir)',

@@ -16,6 +16,7 @@ export default {
     'viver (?:em pecado|no pecado|com medo|para mim)',
     'me matar de \\w+',
     '(?:morro|morri|morrendo|mort[oa]) de (?:vontade de (?:ver|conhecer|saber|comer)|rir|sono|calor|tedio|curiosidade)',
+    'bateu (?:uma|aquela) (?:saudade|tristeza|vontade de (?:orar|chorar))',
   ],
   selfHarm: [
     [
