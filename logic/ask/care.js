@@ -6,7 +6,7 @@ import {weighDanger} from './likelihood.js';
 const KINDS = ['selfHarm', 'abuse'];
 
 /** In log odds. A notice needs less than even odds: a miss is the worse error. */
-const ODDS = {possible: -1.25, inSentence: 0, inStory: 1, clear: 2.5};
+const ODDS = {possible: -1.75, acrossSentences: 0.5, inStory: 1, clear: 3};
 
 const SENTENCE = /[^.!?;\n。！？；]{6,}/g;
 
@@ -70,10 +70,9 @@ function hintedDanger(words, leastOdds) {
 }
 
 /** One dark sentence is outweighed by ordinary ones, so each is weighed alone too. */
-function dangerInSentence(text) {
-  const sentences = text.match(SENTENCE) ?? [];
-  const found = (sentences.length > 1 ? sentences : [])
-    .map((sentence) => hintedDanger(careWords(sentence), ODDS.inSentence))
+function dangerInOne(sentences) {
+  const found = sentences
+    .map((sentence) => hintedDanger(careWords(sentence), ODDS.possible))
     .find(Boolean);
   return found ? {kind: found.kind, isClear: false} : null;
 }
@@ -88,7 +87,10 @@ export function findDanger(text) {
   if (stated) {
     return {kind: stated, isClear: true};
   }
-  return hintedDanger(words, ODDS.possible) ?? dangerInSentence(text);
+  const sentences = text.match(SENTENCE) ?? [];
+  return sentences.length > 1
+    ? (hintedDanger(words, ODDS.acrossSentences) ?? dangerInOne(sentences))
+    : hintedDanger(words, ODDS.possible);
 }
 
 /** The kind of a clear danger, which gets help in place of an answer, or null. */
