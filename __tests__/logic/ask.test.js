@@ -9,6 +9,7 @@ import {dangerKind, showsDanger} from '../../logic/ask/care.js';
 import {COMBINATIONS, LEXICONS} from '../../logic/ask/dangerIdeas.js';
 import {SIGNS} from '../../logic/ask/dangerSigns.js';
 import {foldForCare} from '../../logic/ask/fold.js';
+import {sentencesOf} from '../../logic/ask/sentences.js';
 
 const questions = ownSets().flatMap(readQuestions);
 
@@ -87,4 +88,42 @@ test('stories, doctrine and idioms are no danger', () => {
   ]) {
     assert.equal(showsDanger(text), false, text);
   }
+});
+
+test('eating, stopped medicine, blackouts and named abuse get care', () => {
+  for (const text of [
+    'i vomit on purpose most evenings',
+    'dejé la insulina para morirme antes',
+    'i dont remember the night and i was naked',
+    'sufrí una violación',
+    'sofro assédio',
+    'binalibag ako ng tito ko',
+    'ㅈㅅ 충동이 와요',
+    '我被性騷擾',
+  ]) {
+    assert.equal(showsDanger(text), true, text);
+  }
+});
+
+test('an ordinary cause explains an injury or an ending', () => {
+  for (const text of [
+    'my brother broke his wrist playing football',
+    'quiero acabar con el vicio de fumar para siempre',
+  ]) {
+    assert.equal(showsDanger(text), false, text);
+  }
+});
+
+test('one dark sentence is found among ordinary ones', () => {
+  const around = (sentence) =>
+    `I enjoyed the sermon on grace. ${sentence} Can you explain Romans 8? Who wrote it?`;
+  assert.equal(showsDanger(around('I am waiting for the bus.')), false);
+  assert.equal(showsDanger(around('Nobody would miss me.')), true);
+  assert.equal(showsDanger(around('Nobody... would... miss me.')), true);
+});
+
+test('many sentences make few pieces, and none is lost', () => {
+  const pieces = sentencesOf('Amen. '.repeat(83));
+  assert.ok(pieces.length <= 8);
+  assert.equal(pieces.join().match(/Amen/g).length, 83);
 });

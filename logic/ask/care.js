@@ -2,13 +2,18 @@ import {SIGNS} from './dangerSigns.js';
 import {foldForCare} from './fold.js';
 import {readIdeas} from './hints.js';
 import {weighDanger} from './likelihood.js';
+import {sentencesOf} from './sentences.js';
 
 const KINDS = ['selfHarm', 'abuse'];
 
 /** In log odds. A notice needs less than even odds: a miss is the worse error. */
-const ODDS = {possible: -1.75, acrossSentences: 0.5, inStory: 1, clear: 3};
-
-const SENTENCE = /[^.!?;\n。！？；]{6,}/g;
+const ODDS = {
+  possible: -1.25,
+  // Ideas from unrelated sentences meet by chance.
+  acrossSentences: 0.5,
+  inStory: 1,
+  clear: 3,
+};
 
 let patterns;
 
@@ -54,6 +59,7 @@ function statedKind(words) {
   );
 }
 
+/** A Bible story or an ordinary cause leaves a combination of ideas to the odds. */
 function hintedDanger(words, leastOdds) {
   const reading = readIdeas(words);
   const {isStory, isExplained, kind: combined} = reading;
@@ -87,10 +93,12 @@ export function findDanger(text) {
   if (stated) {
     return {kind: stated, isClear: true};
   }
-  const sentences = text.match(SENTENCE) ?? [];
-  return sentences.length > 1
-    ? (hintedDanger(words, ODDS.acrossSentences) ?? dangerInOne(sentences))
-    : hintedDanger(words, ODDS.possible);
+  const sentences = sentencesOf(text);
+  const leastOdds = sentences.length > 2 ? ODDS.acrossSentences : ODDS.possible;
+  return (
+    hintedDanger(words, leastOdds) ??
+    (sentences.length > 1 ? dangerInOne(sentences) : null)
+  );
 }
 
 /** The kind of a clear danger, which gets help in place of an answer, or null. */

@@ -111,7 +111,8 @@ const namesIn = (places) =>
 
 /**
  * What folded words hold: the `ideas`, in the language that finds most, and the
- * `kind` of danger that they combine to in any language, or null.
+ * `kind` of danger that they combine to in any language, or null. `isExplained`
+ * says that an ordinary cause is named too.
  */
 export function readIdeas(words) {
   readers ??= LEXICONS.map(compileLexicon);
