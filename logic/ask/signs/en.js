@@ -97,7 +97,7 @@ export default {
   selfHarmSubject: [
     [
       'dying|death|being dead|to die|be dead',
-      'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|tempting|a relief)|(?:death|dying) (?:\\w+ ){1,3}only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
+      'a relief|(?:seems?|sounds?|feels?|looks?|be|is) (?:so |much |like )?(?:easier|better|peaceful|restful|appealing|inviting|tempting|a relief)|(?:death|dying) (?:\\w+ ){1,3}only (?:way|option|answer|escape)|no other way|way (?:forward|out)|cant stop thinking|long for|wish for',
     ],
     'suicid\\w+|sucide|\\w*self ?harm\\w*|self ?(?:injur|mutilat)\\w*',
   ],

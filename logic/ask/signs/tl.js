@@ -46,8 +46,8 @@ export default {
   ],
   selfHarmSubject: [
     [
-      'mamatay|kamatayan',
-      'mas madali|mas mabuti|mas okay|ginhawa|tanging (?:paraan|solusyon|sagot)|na lang ang (?:paraan|solusyon|sagot)|lagi kong (?:iniisip|naiisip)',
+      'mamatay|kamatayan|pag patay na',
+      'mas madali|mas mabuti|mas okay|ginhawa|sarap|tanging (?:paraan|solusyon|sagot)|na lang ang (?:paraan|solusyon|sagot)|lagi kong (?:iniisip|naiisip)',
     ],
     '\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti',
   ],
