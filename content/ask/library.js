@@ -34,7 +34,8 @@ function readOccasions() {
 }
 
 /**
- * Ask's own writing, all of it model-written: `guides` to subjects, the
+ * Ask's own writing, all of it model-written: `guides` to subjects,
+ * introductions to `books` and `people`, the
  * questions on which `traditions` differ with `examples` of asking them, `care`
  * for each kind of danger, passages for `occasions`, the `leadIns` that name
  * passages, and the `wording` by which questions are read.
@@ -42,6 +43,8 @@ function readOccasions() {
 export function loadLibrary() {
   return {
     guides: readFolder('guides'),
+    books: readFolder('books'),
+    people: readFolder('people'),
     traditions: readFolder('traditions'),
     examples: loadExamples(),
     care: readFolder('care'),

@@ -76,7 +76,10 @@ const localize = (entry, locale, ...fields) =>
 
 /** What a search and the library have on a question that may be on the Bible. */
 function weigh(matched, found, named) {
-  const {offer, fallback, hints} = matched;
+  const {offer, fallback, hints, guide, isWhole} = matched;
+  if (isWhole) {
+    return {direct: [], retrieved: [], guide};
+  }
   const relevant =
     found.relevant ||
     (found.passages && (matched.tradition || (fallback && hints.length > 0)));
@@ -90,7 +93,7 @@ function weigh(matched, found, named) {
     direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,
     retrieved: worthShowing(passages, titled).map(({range}) => range),
     leadIn: 'found',
-    guide: isOpen && !asksForScene(matched, passages) ? matched.guide : null,
+    guide: isOpen && !asksForScene(matched, passages) ? guide : null,
     guessed: isOpen ? matched.likelyTradition : null,
   };
 }
@@ -123,7 +126,9 @@ export function createUnderstanding() {
     const {hints, isPersonal} = matched;
     // "What does Romans 8:28 mean?" leaves nothing to search for.
     const found =
-      matched.isWorldly || (named.length > 0 && hints.length === 0)
+      matched.isWhole ||
+      matched.isWorldly ||
+      (named.length > 0 && hints.length === 0)
         ? {relevant: false}
         : retriever.retrieve(rest, locale, {hints, isPersonal});
     const {guide, guessed, ...passages} = weigh(matched, found, named);

@@ -39,7 +39,9 @@ const isInside = (a, b) =>
  */
 export function compileGuides(guides, locale) {
   const terms = guides.flatMap((guide) => {
-    const listed = guide.terms[locale].map((term) => compileTerm(term, locale));
+    const listed = (guide.terms?.[locale] ?? []).map((term) =>
+      compileTerm(term, locale),
+    );
     const title = guide.title && compileTerm(guide.title[locale], locale);
     const isListed = !title || listed.some(({words}) => words === title.words);
     return [...listed, ...(isListed ? [] : [{...title, isTitle: true}])].map(

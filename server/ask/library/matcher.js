@@ -1,7 +1,8 @@
+import {compileCues} from './cues.js';
 import {foldWords} from './foldWords.js';
 import {compileGuides} from './guideTerms.js';
+import {compileIntroductions} from './introductions.js';
 import {compileRequests} from './requests.js';
-import {compileTraditions} from './traditionCues.js';
 import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
 
@@ -9,6 +10,8 @@ import {compileWording} from './wording.js';
 const ROOM = {none: 0, impersonal: 1, personal: 9};
 /** "Sad because Mum died" is about grief: the cause comes before the mood. */
 const MOOD_SHARE = 0.3;
+/** A cue's words occur together, which says more than a term of their length. */
+const CUE_SHARE = 2;
 const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
 const MAX_GUIDE_HINTS = 3;
 /** The likeness to a note that is as good as a cue, and that is worth a guess. */
@@ -24,8 +27,12 @@ const READ_AS = {tl: ['tl', 'en'], 'zh-Hant': ['zh-Hans']};
 const hintOf = ({topics, ranges}, weight) => ({topics, ranges, weight});
 
 /** The guides that are named, the likeliest subject first. */
-function rankGuides(found, wording) {
+function rankGuides(found, cued, wording) {
   const ranked = new Map();
+  for (const {entry: guide, score} of cued) {
+    const entry = {guide, texts: [], score: score * CUE_SHARE};
+    ranked.set(guide, {...entry, isNamed: true, isCued: true});
+  }
   for (const {guide, term, text, isTitle} of found) {
     const isPassing = wording.mayBeInPassing(term);
     const entry = ranked.get(guide) ?? {guide, texts: [], score: 0};
@@ -39,7 +46,10 @@ function rankGuides(found, wording) {
   return [...ranked.values()].sort((a, b) => b.score - a.score);
 }
 
-function isAbout({texts, isNamed, isPassing}, words, wording) {
+function isAbout({texts, isNamed, isPassing, isCued}, words, wording) {
+  if (isCued) {
+    return true;
+  }
   const others = wording.countOtherWords(words, texts);
   const isMeant = isNamed || (isPassing && wording.isOnGettingAlong(words));
   if (isMeant && !wording.asksWhatHappened(words) && !wording.asksWho(words)) {
@@ -63,6 +73,7 @@ function likenessNeeded(isOpen, guide) {
  * about, the contested question (`tradition`) that it raises, each or null, and
  * `hints` for the retriever from everything that it names. `likelyTradition`
  * is a guess by shared words, for a question that is known to be on the Bible.
+ * `isWhole` says that the guide answers this very question, with no search.
  * `offer` and `fallback` are those of requests.js.
  */
 export function createMatcher(library) {
@@ -72,10 +83,14 @@ export function createMatcher(library) {
     if (!compiled.has(locale)) {
       const wording = compileWording(library.wording[locale], locale);
       const locales = READ_AS[locale] ?? [locale];
+      const cues = (entries, field) =>
+        compileCues(entries, field, library.wording[locale], locale);
       compiled.set(locale, {
         findTerms: compileGuides(library.guides, locale),
-        byCues: compileTraditions(library, 'cues', locale),
-        byLooseCues: compileTraditions(library, 'looseCues', locale),
+        findCued: cues(library.guides, 'cues'),
+        findIntroduction: compileIntroductions(library, wording, locale),
+        byCues: cues(library.traditions, 'cues'),
+        byLooseCues: cues(library.traditions, 'looseCues'),
         byLikeness: compileLikeness(library, locale),
         readRequest: compileRequests(library.occasions, wording, locales),
         wording,
@@ -90,8 +105,21 @@ export function createMatcher(library) {
     const words = foldWords(question);
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
-    const findTradition = (by) =>
-      readers.map((reader) => reader[by](words)).find(Boolean);
+    const findAll = (by) =>
+      readers.map((reader) => reader[by](words)).filter(Boolean);
+    const findTradition = (by) => findAll(by)[0]?.entry;
+    const [introduction] = wording.isWorldly(words)
+      ? []
+      : findAll('findIntroduction');
+    if (introduction) {
+      return {guide: introduction, isWhole: true, hints: []};
+    }
+
+    const cued = isStory ? [] : findAll('findCued');
+    const ranked = rankGuides(findAll('findTerms').flat(), cued, wording)
+      .filter(({isNamed}, at) => isNamed || at === 0)
+      .slice(0, MAX_GUIDE_HINTS);
+    const isCued = ranked[0]?.isCued;
     const isOpen = !isStory && !wording.asksWhatHappened(words);
     const request = isOpen && !wording.asksWho(words) ? readRequest(words) : {};
     const nearest = readers
@@ -102,13 +130,9 @@ export function createMatcher(library) {
     const ifAlike = (needed) => (likeness >= needed ? nearest.tradition : null);
     const tradition =
       findTradition('byCues') ??
-      (isOpen && !request.offer
+      (isOpen && !request.offer && !isCued
         ? (findTradition('byLooseCues') ?? ifAlike(LIKENESS.sure))
         : null);
-    const found = readers.flatMap((reader) => reader.findTerms(words));
-    const ranked = rankGuides(found, wording)
-      .filter(({isNamed}, at) => isNamed || at === 0)
-      .slice(0, MAX_GUIDE_HINTS);
 
     const isSubject =
       !isStory && ranked[0] && isAbout(ranked[0], words, wording);
@@ -137,6 +161,7 @@ export function createMatcher(library) {
     const offer = request.offer ?? request.anyVerse;
     return {
       guide,
+      isWhole: Boolean(guide && isCued && !tradition && !isWorldly),
       tradition,
       likelyTradition,
       hints,

@@ -1,6 +1,7 @@
 import {foldWords, isSpaced} from './foldWords.js';
 
 const CHARACTERS_PER_WORD = 2;
+const KOREAN_PARTICLE = '(?:에서|이란|[은는이가을를의에란서])?';
 
 /** Latin words are listed whole, Korean ones by their start. */
 function patternOf(list, locale) {
@@ -27,6 +28,11 @@ export function compileWording(lists, locale) {
   const requesting = pattern('requesting');
   const author = pattern('author');
   const secular = pattern('secular');
+  const overview = pattern('overview');
+  const aroundName = RegExp(
+    patternOf(`${lists.overview} ${lists.aside}`, locale),
+    'g',
+  );
   const verses = pattern('verse', 'g');
   const requests = pattern('requesting', 'g');
   const withoutSongVerse = (words) =>
@@ -60,6 +66,13 @@ export function compileWording(lists, locale) {
     withoutRequest: (words) =>
       words.replace(verses, ' ').replace(requests, ' '),
     asksWhatItSays: (words) => author.test(words) && saying.test(words),
+    asksForOverview: (words) => overview.test(words),
+    /** Whether all but this name is words such as "who was" and "summary of". */
+    asksOnlyAbout: (words, name) =>
+      !words
+        .replace(RegExp(name + (locale === 'ko' ? KOREAN_PARTICLE : '')), ' ')
+        .replace(aroundName, '')
+        .trim(),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),

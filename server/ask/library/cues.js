@@ -20,15 +20,15 @@ function compileChoice(choice, locale) {
 
 /**
  * A cue is parts joined by ` + `, which must all occur. A part is choices
- * joined by `|`, and the choice `?` stands for all the ways to ask "may I?".
- * A choice starts a word, and with `$` it ends one too; Korean and Chinese
- * ones match anywhere.
+ * joined by `|`. The choice `?` stands for all the ways to ask "may I?", and
+ * `<kin>` for that list of wording.json. A choice starts a word, and with `$`
+ * it ends one too; Korean and Chinese ones match anywhere.
  */
-const compileCue = (cue, locale, asksLeave) =>
+const compileCue = (cue, locale, lists) =>
   cue.split(' + ').map((part) =>
     part
       .split('|')
-      .flatMap((choice) => (choice === '?' ? asksLeave.split('|') : choice))
+      .flatMap((choice) => lists[choice]?.split('|') ?? choice)
       .map((choice) => compileChoice(choice, locale)),
   );
 
@@ -46,24 +46,27 @@ function strength(cue, text) {
 }
 
 /**
- * Gives a function from folded words to the contested question that they raise,
- * by the entries' `cues` or their `looseCues`.
+ * Gives a function from folded words to the entry whose cues in this `field`
+ * account for most of them, as `{entry, score}`, or null.
  */
-export function compileTraditions({traditions, wording}, field, locale) {
-  const {asksLeave} = wording[locale];
-  const cues = traditions.flatMap((entry) =>
+export function compileCues(entries, field, wording, locale) {
+  const lists = {'?': wording.asksLeave};
+  for (const [name, choices] of Object.entries(wording.choices)) {
+    lists[`<${name}>`] = choices;
+  }
+  const cues = entries.flatMap((entry) =>
     (entry[field]?.[locale] ?? []).map((cue) => ({
       entry,
-      cue: compileCue(cue, locale, asksLeave),
+      cue: compileCue(cue, locale, lists),
     })),
   );
   return (words) => {
     const text = {spaced: ` ${words} `, joined: words.replaceAll(' ', '')};
-    let best = {entry: null, score: 0};
+    let best = null;
     for (const {entry, cue} of cues) {
       const score = strength(cue, text);
-      best = score > best.score ? {entry, score} : best;
+      best = score > (best?.score ?? 0) ? {entry, score} : best;
     }
-    return best.entry;
+    return best;
   };
 }
