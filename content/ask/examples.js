@@ -24,8 +24,8 @@ export function readExamples(url) {
     });
 }
 
-/** Ways to raise each contested question, and without a `label`, to raise none. */
+/** Ways to bring the contested question or guide that is the `label`, or neither. */
 export const loadExamples = () =>
-  ['contested', 'ordinary', 'troubles'].flatMap((name) =>
+  ['contested', 'ordinary', 'troubles', 'guides'].flatMap((name) =>
     readExamples(new URL(`./examples/${name}.txt`, import.meta.url)),
   );

@@ -1,5 +1,6 @@
 import {compileCues} from './cues.js';
 import {foldWords} from './foldWords.js';
+import {compileGuideLikeness} from './guideLikeness.js';
 import {compileGuides} from './guideTerms.js';
 import {compileIntroductions} from './introductions.js';
 import {compileRequests} from './requests.js';
@@ -16,6 +17,8 @@ const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
 const MAX_GUIDE_HINTS = 3;
 /** The likeness to a note that is as good as a cue, and that is worth a guess. */
 const LIKENESS = {sure: 1.5, besideGuide: 1, likely: 0.6};
+/** A less sure likeness to a guide is wrong one time in three. */
+const LIKE_A_GUIDE = 0.7;
 /** A dispute is mostly raised by a yes-or-no question. */
 const OTHER_FORMS_SHARE = 0.55;
 const ASKS =
@@ -60,6 +63,18 @@ function isAbout({texts, isNamed, isPassing, isCued}, words, wording) {
   return others <= ROOM.none;
 }
 
+/** Whether it opens by telling of the asker's life, and not with a question. */
+function confides(question, wording) {
+  const [opening] = question.replace('怎么办', '').split(/[.,;!，。！]/);
+  const words = foldWords(opening);
+  return (
+    wording.isPersonal(words) &&
+    !ASKS.test(opening) &&
+    !wording.asksOpenly(words) &&
+    !wording.inquires(foldWords(question))
+  );
+}
+
 /** A guess needs more in a story, or beside a guide. */
 function likenessNeeded(isOpen, guide) {
   if (!isOpen || guide?.comforts) {
@@ -78,6 +93,7 @@ function likenessNeeded(isOpen, guide) {
  */
 export function createMatcher(library) {
   const compiled = new Map();
+  const anyTrouble = library.guides.find(({id}) => id === 'any-trouble');
 
   function inLocale(locale) {
     if (!compiled.has(locale)) {
@@ -91,6 +107,7 @@ export function createMatcher(library) {
         findIntroduction: compileIntroductions(library, wording, locale),
         byCues: cues(library.traditions, 'cues'),
         byLooseCues: cues(library.traditions, 'looseCues'),
+        nearestGuide: compileGuideLikeness(library, wording, locale),
         byLikeness: compileLikeness(library, locale),
         readRequest: compileRequests(library.occasions, wording, locales),
         wording,
@@ -101,7 +118,7 @@ export function createMatcher(library) {
 
   return function match(question, locale) {
     const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
-    const {wording, readRequest} = readers[0];
+    const {wording, readRequest, nearestGuide} = readers[0];
     const words = foldWords(question);
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
@@ -157,12 +174,17 @@ export function createMatcher(library) {
       !request.fallback &&
       wording.isWorldly(words);
     const likelyTradition = ifAlike(likenessNeeded(isOpen, guide));
+    const alike =
+      isPersonal && isOpen && !tradition ? nearestGuide(question) : null;
+    const generalGuide =
+      isOpen && !tradition && confides(question, wording) ? anyTrouble : null;
     const isTaken = tradition || (guide?.comforts && isPersonal);
     const offer = request.offer ?? request.anyVerse;
     return {
       guide,
       isWhole: Boolean(guide && isCued && !tradition && !isWorldly),
       tradition,
+      likelyGuide: alike?.score >= LIKE_A_GUIDE ? alike.guide : generalGuide,
       likelyTradition,
       hints,
       isPersonal,

@@ -1,17 +1,10 @@
-import {
-  contentWords,
-  languageOf,
-  termsOfWord,
-} from '../../../content/ask/index/text/terms.js';
-import {wordFeatures} from '../../../logic/ask/features.js';
-import {foldWords} from './foldWords.js';
+import {languageOf} from '../../../content/ask/index/text/terms.js';
+import {featuresOf, shareOf} from './likenessFeatures.js';
 
 /** A question says more about how people ask than a line of a note does. */
 const WEIGHTS = {example: 3, cue: 2, prose: 1};
 /** The count at which a word has half the weight that it can have. */
 const SATURATION = 2;
-/** Shared word openings and pairs count for less than whole terms. */
-const FRAGMENT_SHARE = 0.4;
 /** How much the nearest subject that needs no note counts against. */
 const RIVAL_SHARE = 0.75;
 /** Keeps one shared word from deciding a very short question. */
@@ -28,14 +21,6 @@ function writingOf(entry, locale) {
     ...inFields(['text', 'note', 'common'], WEIGHTS.prose),
   ];
 }
-
-const featuresOf = (text, language) =>
-  new Set([
-    ...wordFeatures(foldWords(text)),
-    ...contentWords(text, language)
-      .flatMap((word) => termsOfWord(word, language))
-      .map((term) => `=${term}`),
-  ]);
 
 /** For each feature, how much each subject's writing holds of it. */
 function countFeatures(subjects, language) {
@@ -68,7 +53,9 @@ export function compileLikeness({examples, guides, traditions}, locale) {
       ...examplesOf(entry.id),
     ]),
     ...guides.map((guide) => writingOf(guide, locale)),
-    ...examplesOf(null).map((example) => [example]),
+    ...[null, ...guides.map(({id}) => id)]
+      .flatMap(examplesOf)
+      .map((example) => [example]),
   ];
   const counts = countFeatures(subjects, language);
 
@@ -77,8 +64,8 @@ export function compileLikeness({examples, guides, traditions}, locale) {
     let whole = 0;
     for (const feature of featuresOf(question, language)) {
       const row = counts.get(feature) ?? new Map();
-      const share = feature.startsWith('=') ? 1 : FRAGMENT_SHARE;
-      const rarity = share * Math.log(subjects.length / (row.size + 1));
+      const rarity =
+        shareOf(feature) * Math.log(subjects.length / (row.size + 1));
       whole += rarity;
       row.forEach((count, subject) => {
         scores[subject] += (rarity * count) / (count + SATURATION);

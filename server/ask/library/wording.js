@@ -28,6 +28,7 @@ export function compileWording(lists, locale) {
   const requesting = pattern('requesting');
   const author = pattern('author');
   const secular = pattern('secular');
+  const inquiring = pattern('inquiring');
   const overview = pattern('overview');
   const aroundName = RegExp(
     patternOf(`${lists.overview} ${lists.aside}`, locale),
@@ -45,6 +46,12 @@ export function compileWording(lists, locale) {
   const who = marks('who');
   const open = marks('open');
   const saying = marks('saying');
+  const kin = RegExp(
+    isSpaced(locale)
+      ? `(?<!\\S)(?:${lists.choices.kin.replaceAll('$', '\\b')})\\w*`
+      : lists.choices.kin,
+    'g',
+  );
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
   return {
@@ -73,6 +80,8 @@ export function compileWording(lists, locale) {
         .replace(RegExp(name + (locale === 'ko' ? KOREAN_PARTICLE : '')), ' ')
         .replace(aroundName, '')
         .trim(),
+    withoutKin: (words) => words.replace(kin, ' '),
+    inquires: (words) => inquiring.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
