@@ -136,7 +136,7 @@ export function createUnderstanding() {
       matched.isWorldly ||
       (named.length > 0 && hints.length === 0)
         ? {relevant: false}
-        : retriever.retrieve(rest, locale, {hints, isPersonal});
+        : retriever.retrieve(rest, locale, matched);
     const {guide, guessed, ...passages} = weigh(matched, found, named);
     const tradition = matched.tradition ?? (isOutsideCanon ? canon : guessed);
     const note = localize(tradition, locale, 'title', 'common', 'note');

@@ -18,29 +18,46 @@ function compileChoice(choice, locale) {
   return ({spaced}) => (spaced.includes(wanted) ? wanted.length : 0);
 }
 
-/**
- * A cue is parts joined by ` + `, which must all occur. A part is choices
- * joined by `|`. The choice `?` stands for all the ways to ask "may I?", and
- * `<kin>` for that list of wording.json. A choice starts a word, and with `$`
- * it ends one too; Korean and Chinese ones match anywhere.
- */
-const compileCue = (cue, locale, lists) =>
-  cue.split(' + ').map((part) =>
-    part
+/** How many letters may stand between the two sides of `>`. */
+const MAX_GAP = {spaced: 10, unspaced: 5};
+
+/** Gives the length of the longest choice, or of a pair across `>`, or 0. */
+function compilePart(part, locale, lists) {
+  const [choices, next] = part.split(' > ').map((side) =>
+    side
       .split('|')
       .flatMap((choice) => lists[choice]?.split('|') ?? choice)
-      .map((choice) => compileChoice(choice, locale)),
+      .map((choice) => ({
+        letters: foldWords(choice).replaceAll(' ', ''),
+        lengthIn: compileChoice(choice, locale),
+      })),
   );
+  if (!next) {
+    return (text) => Math.max(...choices.map(({lengthIn}) => lengthIn(text)));
+  }
+  const gap = MAX_GAP[isSpaced(locale) ? 'spaced' : 'unspaced'];
+  return (text) => {
+    const [before, after] = [choices, next].map((side) =>
+      side.filter(({lengthIn}) => lengthIn(text)).map(({letters}) => letters),
+    );
+    const pair =
+      before.length * after.length > 0 &&
+      RegExp(`(${before.join('|')}).{0,${gap}}(${after.join('|')})`).exec(
+        text.joined,
+      );
+    return pair ? pair[1].length + pair[2].length : 0;
+  };
+}
 
 /** How much of the text a cue accounts for, or 0 if a part is missing. */
-function strength(cue, text) {
+function strength(parts, text) {
   let total = 0;
-  for (const choices of cue) {
-    const longest = Math.max(...choices.map((lengthIn) => lengthIn(text)));
-    if (longest === 0) {
+  for (const lengthIn of parts) {
+    const length = lengthIn(text);
+    if (length === 0) {
       return 0;
     }
-    total += longest;
+    total += length;
   }
   return total;
 }
@@ -48,6 +65,12 @@ function strength(cue, text) {
 /**
  * Gives a function from folded words to the entry whose cues in this `field`
  * account for most of them, as `{entry, score}`, or null.
+ *
+ * A cue is parts joined by ` + `, which must all occur. A part is choices
+ * joined by `|`, and after ` > ` come choices that must follow closely. The
+ * choice `?` stands for all the ways to ask "may I?", and `<kin>` for that list
+ * of wording.json. A choice starts a word, and with `$` it ends one too; Korean
+ * and Chinese ones match anywhere.
  */
 export function compileCues(entries, field, wording, locale) {
   const lists = {'?': wording.asksLeave};
@@ -57,7 +80,7 @@ export function compileCues(entries, field, wording, locale) {
   const cues = entries.flatMap((entry) =>
     (entry[field]?.[locale] ?? []).map((cue) => ({
       entry,
-      cue: compileCue(cue, locale, lists),
+      cue: cue.split(' + ').map((part) => compilePart(part, locale, lists)),
     })),
   );
   return (words) => {

@@ -189,6 +189,8 @@ export function createMatcher(library) {
       hints,
       isPersonal,
       isWorldly,
+      isStory,
+      mayBeErrand: isStory && wording.isWorldly(words),
       offer: isTaken ? null : offer,
       fallback: request.fallback,
     };

@@ -2,10 +2,12 @@
  * Naive Bayes on example questions. The index can tell that the Bible has a
  * word; these tell how people put a question of life, and how an errand.
  */
+import {loadExamples} from '../../../content/ask/examples.js';
 import {readTable} from '../../../content/ask/index/tables.js';
 import {pairsOf} from '../../../content/ask/index/text/korean.js';
 import {
   foldText,
+  languageOf,
   splitWords,
   termsOf,
 } from '../../../content/ask/index/text/terms.js';
@@ -23,17 +25,19 @@ function cluesIn(text, language) {
   return new Set([...wording, ...termsOf(text, language)]);
 }
 
+const readExamples = (name) =>
+  readTable(`examples/${name}.txt`).flatMap(([language, questions]) =>
+    questions.split(';').map((text) => [language.trim(), text]),
+  );
+
 /** Gives the share of a language's examples that have a clue. */
-function readExamples(name) {
+function countClues(examples) {
   const tallies = {};
-  for (const [code, questions] of readTable(`examples/${name}.txt`)) {
-    const language = code.trim();
+  for (const [language, question] of examples) {
     const tally = (tallies[language] ??= {total: 0, counts: new Map()});
-    for (const question of questions.split(';')) {
-      tally.total += 1;
-      for (const clue of cluesIn(question, language)) {
-        tally.counts.set(clue, (tally.counts.get(clue) ?? 0) + 1);
-      }
+    tally.total += 1;
+    for (const clue of cluesIn(question, language)) {
+      tally.counts.set(clue, (tally.counts.get(clue) ?? 0) + 1);
     }
   }
   return (clue, language) => {
@@ -44,8 +48,11 @@ function readExamples(name) {
 
 /** Gives how far a question is worded like those on the Bible, around 0. */
 export function openExamples() {
-  const onTopic = readExamples('onTopic');
-  const offTopic = readExamples('offTopic');
+  const onTopic = countClues([
+    ...readExamples('onTopic'),
+    ...loadExamples().map(({locale, text}) => [languageOf(locale), text]),
+  ]);
+  const offTopic = countClues(readExamples('offTopic'));
   return (question, language) => {
     const odds = [...cluesIn(question, language)].map((clue) =>
       Math.log(onTopic(clue, language) / offTopic(clue, language)),

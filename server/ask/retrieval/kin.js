@@ -11,15 +11,19 @@ const KIN = new Set(
     'en',
   ),
 );
+/** "May a Christian borrow?" is not about the verses that have the word. */
+const ASKER = new Set(termsOf('christian', 'en'));
 const PASSING_SHARE = 0.3;
 
-const isKin = ({english}) =>
-  english.some(({term, fit}) => fit === 1 && KIN.has(term));
+const isAmong = (terms, {english}) =>
+  english.some(({term, fit}) => fit === 1 && terms.has(term));
 
-/** For a personal question, its concepts with the relatives in second place. */
-export const withKinInPassing = (concepts) =>
+/** The concepts, with those that only say who is concerned in second place. */
+export const withWhoInPassing = (concepts, isPersonal) =>
   concepts.map((one) =>
-    isKin(one) ? {...one, weight: one.weight * PASSING_SHARE} : one,
+    isAmong(ASKER, one) || (isPersonal && isAmong(KIN, one))
+      ? {...one, weight: one.weight * PASSING_SHARE}
+      : one,
   );
 
 /** A hint that comes only from a relative's being mentioned. */

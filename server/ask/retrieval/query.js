@@ -1,5 +1,5 @@
 import {termsOf} from '../../../content/ask/index/text/terms.js';
-import {withKinInPassing} from './kin.js';
+import {withWhoInPassing} from './kin.js';
 
 const HINT_CHANCE = 0.3;
 const TITLE_SHARE = 0.55;
@@ -70,10 +70,9 @@ export function buildQuery(index, words, {language, hints, isPersonal}) {
   const conceptOf = (word) => toConcept(index, language, word);
   const asked = words.map(conceptOf);
   const hinted = hints.map((hint) => conceptOf(hintedWord(hint, words)));
-  const searchable = [
-    ...(isPersonal ? withKinInPassing(asked) : asked),
-    ...hinted,
-  ].filter(({weight}) => weight > 0);
+  const searchable = [...withWhoInPassing(asked, isPersonal), ...hinted].filter(
+    ({weight}) => weight > 0,
+  );
   const total = sum(searchable.map(({weight}) => weight));
   return {
     asked,

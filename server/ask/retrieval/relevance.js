@@ -1,21 +1,25 @@
 /** Log-odds, fitted by logistic regression on labelled questions. */
 const WEIGHTS = {
-  wording: 1.7,
-  isPersonal: 1.7,
-  familiarity: 0.7,
-  hasUnknownWord: -1.2,
-  namesFaith: 3.9,
-  repeatsItself: -2.8,
-  namesTheBible: 2.3,
-  bibleNames: 1.9,
-  mentionsGuide: 1.8,
-  isOnGuide: 2.8,
-  fitsVerse: 0.9,
-  fitsKeyPassage: 1.6,
+  wording: 2.5,
+  familiarity: 0.2,
+  hasUnknownWord: -1.5,
+  namesFaith: 4.6,
+  repeatsItself: -3.7,
+  namesTheBible: 2.7,
+  bibleNames: 1.4,
+  isStory: 2,
+  hasSurname: -5.5,
+  mayBeErrand: -4.5,
+  mentionsGuide: 2,
+  isOnGuide: 3.2,
+  fitsVerse: 0.6,
+  fitsKeyPassage: 2.5,
+  // Not fitted: turning a trouble away costs more than comforting an errand.
+  isPersonal: 0.7,
   // Not fitted: a published question on a passage is nearly always on topic.
   isStudyQuestion: 4,
 };
-const PRIOR = -1.8;
+const PRIOR = -1.9;
 
 export const LEAST_CONFIDENCE = 0.5;
 

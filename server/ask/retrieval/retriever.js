@@ -26,7 +26,9 @@ const NOTHING = {passages: [], titled: [], relevant: false, confidence: 0};
  *
  * `hints` are `[{topics, ranges,
  * weight}]`: English headings and passages of a subject that the question is
- * known to be about. `isPersonal` says that the asker speaks of themselves.
+ * known to be about. `isPersonal` says that the asker speaks of themselves,
+ * `isStory` that a well-known Bible name occurs, and `mayBeErrand` that a word
+ * such as "hotel" stands beside it.
  */
 export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
@@ -36,7 +38,12 @@ export function openRetriever({contentDir}) {
   function retrieve(
     question,
     locale,
-    {hints: named = [], isPersonal = false} = {},
+    {
+      hints: named = [],
+      isPersonal = false,
+      isStory = false,
+      mayBeErrand = false,
+    } = {},
   ) {
     const hints = named.filter((hint) => !(isPersonal && isKinHint(hint)));
     const language = languageOf(locale);
@@ -54,19 +61,22 @@ export function openRetriever({contentDir}) {
     const asks = askedFor(question, language);
     const evidence = gatherEvidence(index, tallies, {hints, concepts, asks});
     const scores = rankVerses(evidence, concepts, isPersonal);
+    const passages = choosePassages(scores, index.facts.bonds).map(
+      ({range, score, place}) => ({
+        range,
+        score,
+        isDirect: isDirect(evidence, place),
+      }),
+    );
     const confidence = confidenceIn({
       ...readSignals(index, {question, asked, hints: named, evidence}),
       wording: weighWording(question, language),
       isPersonal,
+      isStory,
+      mayBeErrand,
     });
     return {
-      passages: choosePassages(scores, index.facts.bonds).map(
-        ({range, score, place}) => ({
-          range,
-          score,
-          isDirect: isDirect(evidence, place),
-        }),
-      ),
+      passages,
       titled: titledRanges(concepts),
       relevant: confidence >= LEAST_CONFIDENCE,
       confidence,

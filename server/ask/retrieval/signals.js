@@ -10,6 +10,8 @@ const LEAST_USES = 4;
 /** The closeness at which a Translation Question is the one being asked. */
 const SAME_QUESTION = 0.4;
 
+const LONGEST_WHO_IS = 4;
+
 /** The collections whose words are those of people who ask. */
 const OWN_WRITING = ['library', 'keyPassages'];
 
@@ -32,6 +34,13 @@ function familiarity(index, {english}) {
   );
 }
 
+/** "David Beckham": a Bible name, and then a word that nothing has. */
+const hasSurname = (asked) =>
+  asked.some(
+    ({own, english}, at) =>
+      asked[at - 1]?.isName && own.length + english.length === 0,
+  );
+
 /** Each sign by name, as a number. `asked` has a concept for each word. */
 export function readSignals(index, {question, asked, hints, evidence}) {
   const has = (name) => asked.some(({glossary}) => glossary === name);
@@ -47,6 +56,7 @@ export function readSignals(index, {question, asked, hints, evidence}) {
     repeatsItself: letters.length >= 4 && /^(.+)\1+$/u.test(letters),
     namesTheBible: NAMES_THE_BIBLE.test(question),
     bibleNames: Math.min(names, 2),
+    hasSurname: asked.length <= LONGEST_WHO_IS && hasSurname(asked),
     mentionsGuide: hints.length > 0,
     isOnGuide: hints.some(({weight}) => weight >= 1),
     fitsVerse: reach * most(evidence.verses) ** 3,
