@@ -42,7 +42,7 @@ export function candidateRanges(evidence) {
     return [...named, ...own];
   }
   const first = tradition ? [] : direct;
-  const needsCare = guide?.comforts || (isPersonal && (guide || tradition));
+  const needsCare = guide?.comforts || (isPersonal && tradition);
   const leading = needsCare ? own : own.slice(0, OWN_PASSAGES);
   return [...named, ...first, ...leading, ...retrieved, ...own];
 }

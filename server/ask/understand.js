@@ -90,10 +90,10 @@ function weigh(matched, found, named) {
   const {passages = [], titled = []} = relevant ? found : {};
   const isOpen = relevant && named.length + titled.length === 0;
   // A search by the words of someone's trouble mostly finds other people's.
-  const isUnmet =
-    isOpen && !guide && !matched.likelyTradition && !passages[0]?.isDirect;
-  if (isUnmet && matched.likelyGuide) {
-    return {direct: [], retrieved: [], guide: matched.likelyGuide};
+  const isUnmet = isOpen && !matched.likelyTradition && !passages[0]?.isDirect;
+  const forTrouble = guide ? matched.confides && guide : matched.likelyGuide;
+  if (isUnmet && forTrouble) {
+    return {direct: [], retrieved: [], guide: forTrouble};
   }
   return {
     direct: passages[0]?.isDirect ? [...titled, passages[0].range] : titled,

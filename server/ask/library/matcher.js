@@ -4,15 +4,10 @@ import {compileGuideLikeness} from './guideLikeness.js';
 import {compileGuides} from './guideTerms.js';
 import {compileIntroductions} from './introductions.js';
 import {compileRequests} from './requests.js';
+import {isAbout, rankGuides} from './subjects.js';
 import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
 
-/** How many other words a question may have and still be about a subject. */
-const ROOM = {none: 0, impersonal: 1, personal: 9};
-/** "Sad because Mum died" is about grief: the cause comes before the mood. */
-const MOOD_SHARE = 0.3;
-/** A cue's words occur together, which says more than a term of their length. */
-const CUE_SHARE = 2;
 const WEIGHTS = {subject: 1, tradition: 1, mentioned: 0.4, inStory: 0.15};
 const MAX_GUIDE_HINTS = 3;
 /** The likeness to a note that is as good as a cue, and that is worth a guess. */
@@ -21,59 +16,11 @@ const LIKENESS = {sure: 1.5, besideGuide: 1, likely: 0.6};
 const LIKE_A_GUIDE = 0.7;
 /** A dispute is mostly raised by a yes-or-no question. */
 const OTHER_FORMS_SHARE = 0.55;
-const ASKS =
-  /[?？¿吗嗎呢]|[나가까]요|[니습]까|^(?:is|are|do|does|can|should|may|will) | ba(?:ng)? /i;
 
 /** Filipino is often written with English words in it. */
 const READ_AS = {tl: ['tl', 'en'], 'zh-Hant': ['zh-Hans']};
 
 const hintOf = ({topics, ranges}, weight) => ({topics, ranges, weight});
-
-/** The guides that are named, the likeliest subject first. */
-function rankGuides(found, cued, wording) {
-  const ranked = new Map();
-  for (const {entry: guide, score} of cued) {
-    const entry = {guide, texts: [], score: score * CUE_SHARE};
-    ranked.set(guide, {...entry, isNamed: true, isCued: true});
-  }
-  for (const {guide, term, text, isTitle} of found) {
-    const isPassing = wording.mayBeInPassing(term);
-    const entry = ranked.get(guide) ?? {guide, texts: [], score: 0};
-    entry.texts.push(text);
-    const share = guide.isMood ? MOOD_SHARE : 1;
-    entry.score += term.length * (isPassing || isTitle ? 0.01 : share);
-    entry.isNamed ||= !isPassing && !isTitle;
-    entry.isPassing ||= isPassing;
-    ranked.set(guide, entry);
-  }
-  return [...ranked.values()].sort((a, b) => b.score - a.score);
-}
-
-function isAbout({texts, isNamed, isPassing, isCued}, words, wording) {
-  if (isCued) {
-    return true;
-  }
-  const others = wording.countOtherWords(words, texts);
-  const isMeant = isNamed || (isPassing && wording.isOnGettingAlong(words));
-  if (isMeant && !wording.asksWhatHappened(words) && !wording.asksWho(words)) {
-    return (
-      others <= ROOM[wording.isPersonal(words) ? 'personal' : 'impersonal']
-    );
-  }
-  return others <= ROOM.none;
-}
-
-/** Whether it opens by telling of the asker's life, and not with a question. */
-function confides(question, wording) {
-  const [opening] = question.replace('怎么办', '').split(/[.,;!，。！]/);
-  const words = foldWords(opening);
-  return (
-    wording.isPersonal(words) &&
-    !ASKS.test(opening) &&
-    !wording.asksOpenly(words) &&
-    !wording.inquires(foldWords(question))
-  );
-}
 
 /** A guess needs more in a story, or beside a guide. */
 function likenessNeeded(isOpen, guide) {
@@ -89,6 +36,8 @@ function likenessNeeded(isOpen, guide) {
  * `hints` for the retriever from everything that it names. `likelyTradition`
  * is a guess by shared words, for a question that is known to be on the Bible.
  * `isWhole` says that the guide answers this very question, with no search.
+ * `likelyGuide` is for a trouble that nothing else meets, and `confides` says
+ * that the asker tells of one.
  * `offer` and `fallback` are those of requests.js.
  */
 export function createMatcher(library) {
@@ -142,8 +91,8 @@ export function createMatcher(library) {
     const nearest = readers
       .map((reader) => reader.byLikeness(question))
       .reduce((a, b) => (b.score > a.score ? b : a));
-    const isYesOrNo = ASKS.test(question) && !wording.asksOpenly(words);
-    const likeness = nearest.score * (isYesOrNo ? 1 : OTHER_FORMS_SHARE);
+    const likeness =
+      nearest.score * (wording.asksYesOrNo(question) ? 1 : OTHER_FORMS_SHARE);
     const ifAlike = (needed) => (likeness >= needed ? nearest.tradition : null);
     const tradition =
       findTradition('byCues') ??
@@ -176,8 +125,8 @@ export function createMatcher(library) {
     const likelyTradition = ifAlike(likenessNeeded(isOpen, guide));
     const alike =
       isPersonal && isOpen && !tradition ? nearestGuide(question) : null;
-    const generalGuide =
-      isOpen && !tradition && confides(question, wording) ? anyTrouble : null;
+    const confides = isOpen && !tradition && wording.confides(question);
+    const generalGuide = confides ? anyTrouble : null;
     const isTaken = tradition || (guide?.comforts && isPersonal);
     const offer = request.offer ?? request.anyVerse;
     return {
@@ -189,6 +138,7 @@ export function createMatcher(library) {
       hints,
       isPersonal,
       isWorldly,
+      confides,
       isStory,
       mayBeErrand: isStory && wording.isWorldly(words),
       offer: isTaken ? null : offer,

@@ -1,6 +1,8 @@
 import {foldWords, isSpaced} from './foldWords.js';
 
 const CHARACTERS_PER_WORD = 2;
+const ASKS =
+  /[?？¿吗嗎呢]|[나가까]요|[니습]까|^(?:is|are|do|does|can|should|may|will) | ba(?:ng)? /i;
 const KOREAN_PARTICLE = '(?:에서|이란|[은는이가을를의에란서])?';
 
 /** Latin words are listed whole, Korean ones by their start. */
@@ -54,15 +56,29 @@ export function compileWording(lists, locale) {
   );
   const relations = new Set(lists.relations.split('|').map(foldWords));
 
+  const asksOpenly = (words) =>
+    open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words);
+
   return {
     namesBiblePeople: (words) => people.test(words),
     isPersonal: (words) => personal.test(words),
     /** "What did...?" asks about a story, not for counsel or doctrine. */
     asksWhatHappened: (words) => story.test(words) && !personal.test(words),
     asksWho: (words) => who.test(words) && !personal.test(words),
-    /** "What...?" and "How...?" seldom take a side, as "May I...?" does. */
-    asksOpenly: (words) =>
-      open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words),
+    /** Of unfolded text. "What...?" seldom takes a side, as "May I...?" does. */
+    asksYesOrNo: (question) =>
+      ASKS.test(question) && !asksOpenly(foldWords(question)),
+    /** Of unfolded text: it opens with the asker's life, not with a question. */
+    confides(question) {
+      const [opening] = question.replace('怎么办', '').split(/[.,;!，。！]/);
+      const words = foldWords(opening);
+      return (
+        personal.test(words) &&
+        !ASKS.test(opening) &&
+        !asksOpenly(words) &&
+        !inquiring.test(foldWords(question))
+      );
+    },
     /** Recipes, sport, code: words that may be in the Bible, on other matters. */
     isWorldly: (words) =>
       worldly.test(words) && !sacred.test(withoutSongVerse(words)),
@@ -81,7 +97,6 @@ export function compileWording(lists, locale) {
         .replace(aroundName, '')
         .trim(),
     withoutKin: (words) => words.replace(kin, ' '),
-    inquires: (words) => inquiring.test(words),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),

@@ -5,7 +5,7 @@ const WEIGHTS = {
   hasUnknownWord: -1.5,
   namesFaith: 4.6,
   repeatsItself: -3.7,
-  namesTheBible: 2.7,
+  namesTheBible: 4,
   bibleNames: 1.4,
   isStory: 2,
   hasSurname: -5.5,

@@ -1,0 +1,42 @@
+/** Which of the guides that a question names is its subject. */
+
+/** How many other words a question may have and still be about a subject. */
+const ROOM = {none: 0, impersonal: 1, personal: 9};
+/** "Sad because Mum died" is about grief: the cause comes before the mood. */
+const MOOD_SHARE = 0.3;
+/** A cue's words occur together, which says more than a term of their length. */
+const CUE_SHARE = 2;
+
+/** The guides that are named, the likeliest subject first. */
+export function rankGuides(found, cued, wording) {
+  const ranked = new Map();
+  for (const {entry: guide, score} of cued) {
+    const entry = {guide, texts: [], score: score * CUE_SHARE};
+    ranked.set(guide, {...entry, isNamed: true, isCued: true});
+  }
+  for (const {guide, term, text, isTitle} of found) {
+    const isPassing = wording.mayBeInPassing(term);
+    const entry = ranked.get(guide) ?? {guide, texts: [], score: 0};
+    entry.texts.push(text);
+    const share = guide.isMood ? MOOD_SHARE : 1;
+    entry.score += term.length * (isPassing || isTitle ? 0.01 : share);
+    entry.isNamed ||= !isPassing && !isTitle;
+    entry.isPassing ||= isPassing;
+    ranked.set(guide, entry);
+  }
+  return [...ranked.values()].sort((a, b) => b.score - a.score);
+}
+
+export function isAbout({texts, isNamed, isPassing, isCued}, words, wording) {
+  if (isCued) {
+    return true;
+  }
+  const others = wording.countOtherWords(words, texts);
+  const isMeant = isNamed || (isPassing && wording.isOnGettingAlong(words));
+  if (isMeant && !wording.asksWhatHappened(words) && !wording.asksWho(words)) {
+    return (
+      others <= ROOM[wording.isPersonal(words) ? 'personal' : 'impersonal']
+    );
+  }
+  return others <= ROOM.none;
+}
