@@ -3,6 +3,9 @@ import {test} from 'node:test';
 
 import {ownSets, readQuestions} from '../../bench/ask/askAll.js';
 import {loadLibrary} from '../../content/ask/library.js';
+import {bookName} from '../../logic/bible/bookNames.js';
+import {BOOK_COUNT} from '../../logic/bible/books.js';
+import {splitVerseId} from '../../logic/bible/verseIds.js';
 import {LOCALES, matchLocale} from '../../logic/localization/locales.js';
 import {fromWire} from '../../logic/references/wire.js';
 import {createMatcher} from '../../server/ask/library/matcher.js';
@@ -11,13 +14,29 @@ const library = loadLibrary();
 const match = createMatcher(library);
 const WRITTEN = LOCALES.filter((locale) => locale !== 'zh-Hant');
 
+const SUMMARY = {
+  en: 'summary',
+  es: 'resumen',
+  pt: 'resumo',
+  tl: 'buod',
+  ko: '요약',
+  'zh-Hans': '简介',
+  'zh-Hant': '簡介',
+};
+
 const citedIn = (prose) =>
   `${prose}`.match(/(?<=\[\[).+?(?=]])/g)?.sort() ?? [];
 
 test('every entry is in every language, citing the same real passages', () => {
-  const {guides, traditions, care} = library;
+  const {guides, books, people, traditions, care} = library;
   assert.ok(guides.length >= 80 && traditions.length >= 35);
-  for (const entry of [...guides, ...traditions, ...Object.values(care)]) {
+  for (const entry of [
+    ...guides,
+    ...books,
+    ...people,
+    ...traditions,
+    ...Object.values(care),
+  ]) {
     assert.ok(entry.ranges.every(Boolean), entry.id);
     for (const prose of [entry.text, entry.common, entry.note].filter(
       Boolean,
@@ -48,7 +67,7 @@ test('a guide is given only to a question that is about its subject', () => {
     ['What is the fear of the Lord?', 'en', 'wisdom'],
     ['My dad just died and I am so sad', 'en', 'grief'],
     ['How can I love my husband better?', 'en', 'marriage'],
-    ['My husband has dementia', 'en', undefined],
+    ['My husband has gout', 'en', undefined],
     ['Why was Jonah angry?', 'en', undefined],
     ['Who did Jesus heal on the Sabbath?', 'en', undefined],
     ['I had an abortion. Will God forgive me?', 'en', 'guilt'],
@@ -56,6 +75,66 @@ test('a guide is given only to a question that is about its subject', () => {
     ['我的奶奶去世了，我很難過', 'zh-Hant', 'grief'],
   ]) {
     assert.equal(match(question, locale).guide?.id, id, question);
+  }
+});
+
+test('every book of the Bible has an introduction, by its name in each language', () => {
+  for (const locale of LOCALES) {
+    for (let book = 1; book <= BOOK_COUNT; book++) {
+      const name = bookName(book, locale);
+      const {guide} = match(`${name} ${SUMMARY[locale]}`, locale);
+      const books = guide?.ranges.map(({start}) => splitVerseId(start).book);
+      assert.ok(books?.includes(book), name);
+    }
+  }
+});
+
+test('an introduction is not given for a detail or a namesake', () => {
+  const introductions = new Set([...library.books, ...library.people]);
+  for (const [question, locale, id] of [
+    ['What is Job about?', 'en', 'job'],
+    ['Tell me about Peter', 'en', 'peter'],
+    ['¿Quién fue Judas?', 'es', 'judas'],
+    ['Resumen de la carta de Judas', 'es', 'jude'],
+    ['다윗은 어떤 사람이었나요', 'ko', 'david'],
+    ['What should I do about my job?', 'en'],
+    ['Who were the Romans?', 'en'],
+    ['What did God promise Abraham?', 'en'],
+    ['Who is David Beckham?', 'en'],
+    ['모세혈관이 뭐예요', 'ko'],
+  ]) {
+    const {guide} = match(question, locale);
+    assert.equal(introductions.has(guide) ? guide.id : undefined, id, question);
+  }
+});
+
+test('cues find a subject that no one word names, and mind who did what', () => {
+  for (const [question, locale, id] of [
+    ['Why does God let children get cancer?', 'en', 'children-who-suffer'],
+    ['My son died of cancer', 'en', 'losing-a-child'],
+    ['구약과 신약의 차이가 뭔가요', 'ko', 'two-testaments'],
+    ['聖經是誰寫的', 'zh-Hant', 'who-wrote-the-bible'],
+    ['My wife had an affair', 'en', 'unfaithful-spouse'],
+    ['I had an affair and my wife found out', 'en', 'making-amends'],
+    ['Mi esposa me fue infiel', 'es', 'unfaithful-spouse'],
+    ['Le fui infiel a mi esposa', 'es', 'making-amends'],
+  ]) {
+    assert.equal(match(question, locale).guide?.id, id, question);
+  }
+});
+
+test('every example and cue names something that the library has', () => {
+  const {guides, traditions, examples, wording} = library;
+  const ids = new Set([...guides, ...traditions].map(({id}) => id));
+  for (const {label} of examples) {
+    assert.ok(label === null || ids.has(label), label);
+  }
+  for (const {id, cues = {}} of guides) {
+    for (const [locale, list] of Object.entries(cues)) {
+      for (const [, name] of list.join().matchAll(/<(\w+)>/g)) {
+        assert.ok(wording[locale].choices[name], `${id} ${locale} ${name}`);
+      }
+    }
   }
 });
 

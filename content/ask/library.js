@@ -35,10 +35,10 @@ function readOccasions() {
 
 /**
  * Ask's own writing, all of it model-written: `guides` to subjects,
- * introductions to `books` and `people`, the
- * questions on which `traditions` differ with `examples` of asking them, `care`
- * for each kind of danger, passages for `occasions`, the `leadIns` that name
- * passages, and the `wording` by which questions are read.
+ * introductions to `books` and `people`, the questions on which `traditions`
+ * differ, `examples` of asking, `care` for each kind of danger, passages for
+ * `occasions`, the `leadIns` that name passages, and the `wording` by which
+ * questions are read.
  */
 export function loadLibrary() {
   return {

@@ -117,6 +117,34 @@ test(
   },
 );
 
+test('a book is introduced from its own pages', options, async (t) => {
+  const {ask} = await askServer(t);
+  const {body} = await ask('羅馬書在講什麼？');
+  assert.match(body.answer, /^羅馬書是保羅/);
+  assert.ok(body.references.every((one) => one.startsWith('Romans ')));
+  assert.equal(body.traditionsNote, null);
+});
+
+test(
+  'a trouble with no guide gets comfort that says so',
+  options,
+  async (t) => {
+    const {ask} = await askServer(t);
+    const {body} = await ask(
+      'I feel awkward around my stepbrother and his fiancee',
+    );
+    assert.match(body.answer, /^We have no guide to exactly this/);
+    assert.equal(body.references[0], '1 Peter 5:7');
+  },
+);
+
+test('a Bible name does not make an errand a question', options, async (t) => {
+  const {ask} = await askServer(t);
+  for (const question of ['Who is David Beckham?', 'Cheap hotels in Egypt']) {
+    assert.equal((await ask(question)).body.answer, null, question);
+  }
+});
+
 test('a passage that the question names comes first', options, async (t) => {
   const {ask} = await askServer(t, {paid: true});
   for (const [question, reference, shown] of [

@@ -63,8 +63,8 @@ function strength(parts, text) {
 }
 
 /**
- * Gives a function from folded words to the entry whose cues in this `field`
- * account for most of them, as `{entry, score}`, or null.
+ * Gives a function from folded words to the cues in this `field` that they
+ * hold, as `{entry, score}`, the one that accounts for most of them first.
  *
  * A cue is parts joined by ` + `, which must all occur. A part is choices
  * joined by `|`, and after ` > ` come choices that must follow closely. The
@@ -85,11 +85,9 @@ export function compileCues(entries, field, wording, locale) {
   );
   return (words) => {
     const text = {spaced: ` ${words} `, joined: words.replaceAll(' ', '')};
-    let best = null;
-    for (const {entry, cue} of cues) {
-      const score = strength(cue, text);
-      best = score > (best?.score ?? 0) ? {entry, score} : best;
-    }
-    return best;
+    return cues
+      .map(({entry, cue}) => ({entry, score: strength(cue, text)}))
+      .filter(({score}) => score > 0)
+      .sort((a, b) => b.score - a.score);
   };
 }

@@ -72,7 +72,7 @@ export function createMatcher(library) {
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
     const findAll = (by) =>
-      readers.map((reader) => reader[by](words)).filter(Boolean);
+      readers.flatMap((reader) => reader[by](words) || []);
     const findTradition = (by) => findAll(by)[0]?.entry;
     const [introduction] = wording.isWorldly(words)
       ? []
@@ -82,7 +82,7 @@ export function createMatcher(library) {
     }
 
     const cued = isStory ? [] : findAll('findCued');
-    const ranked = rankGuides(findAll('findTerms').flat(), cued, wording)
+    const ranked = rankGuides(findAll('findTerms'), cued, wording)
       .filter(({isNamed}, at) => isNamed || at === 0)
       .slice(0, MAX_GUIDE_HINTS);
     const isCued = ranked[0]?.isCued;
@@ -126,7 +126,9 @@ export function createMatcher(library) {
     const alike =
       isPersonal && isOpen && !tradition ? nearestGuide(question) : null;
     const confides = isOpen && !tradition && wording.confides(question);
-    const generalGuide = confides ? anyTrouble : null;
+    const isOnKin =
+      isOpen && !tradition && isPersonal && wording.namesKin(words);
+    const generalGuide = confides || isOnKin ? anyTrouble : null;
     const isTaken = tradition || (guide?.comforts && isPersonal);
     const offer = request.offer ?? request.anyVerse;
     return {

@@ -11,8 +11,14 @@ const CUE_SHARE = 2;
 export function rankGuides(found, cued, wording) {
   const ranked = new Map();
   for (const {entry: guide, score} of cued) {
-    const entry = {guide, texts: [], score: score * CUE_SHARE};
-    ranked.set(guide, {...entry, isNamed: true, isCued: true});
+    const best = Math.max(score * CUE_SHARE, ranked.get(guide)?.score ?? 0);
+    ranked.set(guide, {
+      guide,
+      texts: [],
+      score: best,
+      isNamed: true,
+      isCued: true,
+    });
   }
   for (const {guide, term, text, isTitle} of found) {
     const isPassing = wording.mayBeInPassing(term);

@@ -96,6 +96,7 @@ export function compileWording(lists, locale) {
         .replace(RegExp(name + (locale === 'ko' ? KOREAN_PARTICLE : '')), ' ')
         .replace(aroundName, '')
         .trim(),
+    namesKin: (words) => words.search(kin) >= 0,
     withoutKin: (words) => words.replace(kin, ' '),
     isOnGettingAlong: (words) => relating.test(words),
     /** "My husband" may be the subject, or only someone in the story. */
