@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 
+import {compiledQuery} from '../database/compiledQuery.js';
 import {hashSecret} from '../secrets.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -27,15 +28,19 @@ export async function startSession(db, {id, email}, now) {
   return {token, user: {id, email}};
 }
 
-export async function findSession(db, token, now) {
-  const tokenHash = hashSecret(token);
-  const session = await db
+const selectSession = compiledQuery((db, {tokenHash, usedAfter}) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['tokenHash', 'userId', 'email', 'lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', daysBefore(now, IDLE_DAYS))
-    .executeTakeFirst();
+    .where('lastUsedAt', '>', usedAfter),
+);
+
+export async function findSession(db, token, now) {
+  const tokenHash = hashSecret(token);
+  const usedAfter = daysBefore(now, IDLE_DAYS);
+  const [session] = await selectSession(db, {tokenHash, usedAfter});
   // At most one write a day keeps a session alive. It can wait for a later
   // request, so a full disk stops nobody from reading their journal.
   if (session && session.lastUsedAt < daysBefore(now, 1)) {

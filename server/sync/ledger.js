@@ -1,4 +1,5 @@
 import {COLLECTIONS} from '../../logic/sync/collections.js';
+import {compiledQuery} from '../database/compiledQuery.js';
 import {spansOf, withSpan} from './spans.js';
 
 const ROWS_PER_STATEMENT = 500;
@@ -14,13 +15,17 @@ function* inChunks(items) {
 const isLive = (row) => Number(Boolean(row) && !row.record.deleted);
 
 /** Holds the account's row until the commit, so positions commit in order. */
-const lockAccount = (trx, userId) =>
-  trx
+const lockAccount = compiledQuery((db, {userId}) =>
+  db
     .insertInto('syncAccounts')
     .values({userId, position: 0, counts: '{}'})
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({userId}))
-    .returning(['position', 'counts', 'spans'])
-    .executeTakeFirstOrThrow();
+    .returning(['position', 'counts', 'spans']),
+);
+
+const updateAccount = compiledQuery((db, {userId, ...fields}) =>
+  db.updateTable('syncAccounts').set(fields).where('userId', '=', userId),
+);
 
 const upsertRows = (trx, rows) =>
   trx
@@ -40,8 +45,8 @@ const upsertRows = (trx, rows) =>
  * One account's rows, `{record, history, position}`, for the length of a
  * transaction: `load` them, `put` the changes, and `save` all at once.
  */
-export async function openLedger(trx, userId, {now, run}) {
-  const account = await lockAccount(trx, userId);
+export async function openLedger(db, trx, userId, {now, run}) {
+  const [account] = await lockAccount(db, {userId}, trx);
   const counts = JSON.parse(account.counts);
   const rows = new Map();
   const changed = new Map();
@@ -108,15 +113,12 @@ export async function openLedger(trx, userId, {now, run}) {
       await upsertRows(trx, chunk);
     }
     const spans = withSpan(spansOf(account), {run, first, last: position});
-    await trx
-      .updateTable('syncAccounts')
-      .set({
-        position,
-        counts: JSON.stringify(counts),
-        spans: JSON.stringify(spans),
-      })
-      .where('userId', '=', userId)
-      .execute();
+    const fields = {
+      position,
+      counts: JSON.stringify(counts),
+      spans: JSON.stringify(spans),
+    };
+    await updateAccount(db, {userId, ...fields}, trx);
   }
 
   return {get, load, hasRoomFor, put, save};

@@ -90,7 +90,7 @@ export async function pushRecords(db, userId, pushes, {cursor, now, run}) {
     return [];
   }
   return db.transaction().execute(async (trx) => {
-    const ledger = await openLedger(trx, userId, {now, run});
+    const ledger = await openLedger(db, trx, userId, {now, run});
     for (const [collection, records] of Object.entries(toLists(pushes))) {
       await ledger.load(
         collection,

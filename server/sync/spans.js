@@ -1,3 +1,5 @@
+import {compiledQuery} from '../database/compiledQuery.js';
+
 // An account's spans, `{run, first, last}`, are the positions that each run of
 // a server has given out. Positions follow the clock, so those given out after
 // a backup lie in no span once it is restored, by whatever tool.
@@ -22,15 +24,16 @@ export function withSpan(spans, span) {
   return [{first, last: next.last}, ...rest];
 }
 
+const selectAccount = compiledQuery((db, {userId}) =>
+  db
+    .selectFrom('syncAccounts')
+    .select(['spans', 'position'])
+    .where('userId', '=', userId),
+);
+
 /** The cursor itself, or an earlier one if the database has lost its edits. */
 export async function lastKnownCursor(db, userId, cursor) {
-  const account =
-    cursor > 0 &&
-    (await db
-      .selectFrom('syncAccounts')
-      .select(['spans', 'position'])
-      .where('userId', '=', userId)
-      .executeTakeFirst());
+  const [account] = cursor > 0 ? await selectAccount(db, {userId}) : [];
   const reached = (account ? spansOf(account) : [])
     .filter(({first}) => first <= cursor)
     .map(({last}) => Math.min(last, cursor));

@@ -18,7 +18,13 @@ const OWN_WRITING = ['library', 'keyPassages'];
 const mean = (numbers) =>
   numbers.reduce((a, b) => a + b, 0) / (numbers.length || 1);
 
-const most = (scores) => scores.reduce((a, b) => (b > a ? b : a), 0);
+function most(scores) {
+  let best = 0;
+  for (let at = 0; at < scores.length; at++) {
+    best = Math.max(best, scores[at]);
+  }
+  return best;
+}
 
 const isKnown = ({glossary, uses, isName}) =>
   glossary ? glossary !== 'elsewhere' : isName || uses >= LEAST_USES;
