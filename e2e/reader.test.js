@@ -202,3 +202,19 @@ test('the search box takes references, book names and too much', async (t) => {
   await box.press('Enter');
   await waitForChapter(phone, 'Jonas 1');
 });
+
+test('scrolling reaches every result once', {timeout: 90_000}, async (t) => {
+  const phone = await app.open(t, {path: '/search'});
+  await phone.byRole('searchbox').fill('shepherd');
+  const total = parseInt(await phone.byId('searchPage.total').innerText(), 10);
+  const results = phone.byId('searchPage.result');
+  const seen = new Set();
+  while (seen.size < total && !t.signal.aborted) {
+    const shown = await results.allInnerTexts();
+    assert.equal(new Set(shown).size, shown.length);
+    shown.forEach((text) => seen.add(text));
+    await results.last().evaluate((row) => row.scrollIntoView({block: 'end'}));
+  }
+  assert.ok(total > 100);
+  assert.equal(seen.size, total);
+});

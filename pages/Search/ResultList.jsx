@@ -17,6 +17,8 @@ import SearchStatus from './SearchStatus';
 
 // A reference and two lines of text.
 const USUAL_ROW_HEIGHT = 120;
+// The box, the filters and the total.
+const HEAD_HEIGHT = 150;
 const TYPING_OVER_MS = 450;
 
 function useResultLook(textLocale) {
@@ -52,6 +54,11 @@ function useIsSettled(query) {
   return settled === query;
 }
 
+function rowsOnScreen() {
+  const free = Dimensions.get('window').height - HEAD_HEIGHT;
+  return Math.max(1, Math.ceil(free / USUAL_ROW_HEIGHT));
+}
+
 const chunked = (items, size) =>
   Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
     items.slice(index * size, (index + 1) * size),
@@ -77,14 +84,7 @@ export default function ResultList() {
   const isSettled = useIsSettled(query);
 
   // The list's cells are costly, so each holds a screenful of results.
-  const screenfuls = useMemo(
-    () =>
-      chunked(
-        results,
-        Math.ceil(Dimensions.get('window').height / USUAL_ROW_HEIGHT),
-      ),
-    [results],
-  );
+  const screenfuls = useMemo(() => chunked(results, rowsOnScreen()), [results]);
   const renderScreenful = useMemo(() => {
     const open = (range) => onOpen(translationId, range);
     return ({item}) => (

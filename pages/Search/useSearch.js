@@ -9,6 +9,8 @@ import {searchScripture} from '../../data/store/scripture';
 import {bookName} from '../../logic/bible/bookNames';
 import {findTranslation} from '../../logic/bible/translations';
 
+// Each keystroke asks for a first page, of which only the top is seen.
+const FIRST_PAGE_SIZE = 15;
 const PAGE_SIZE = 50;
 // The server is asked only once the typing pauses.
 const TYPING_PAUSE_MS = 250;
@@ -30,7 +32,7 @@ function useWarmIndex(translationId, isOnDevice) {
           findTranslation(translationId).locale,
         );
         dispatch(
-          searchScripture(translationId, name, {limit: PAGE_SIZE}),
+          searchScripture(translationId, name, {limit: FIRST_PAGE_SIZE}),
         ).catch(() => {});
       }
     }, [dispatch, isOnDevice, translationId]),
@@ -52,7 +54,7 @@ export default function useSearch(translationId, query, books) {
       dispatch(
         searchScripture(translationId, query, {
           books,
-          limit: PAGE_SIZE,
+          limit: offset === 0 ? FIRST_PAGE_SIZE : PAGE_SIZE,
           offset,
         }),
       ),
