@@ -34,8 +34,8 @@ const isInside = (a, b) =>
 
 /**
  * Gives a function from folded words to the guides' terms in them, as
- * `{guide, term, text, isTitle}`. A term inside a longer one doesn't count:
- * "fear of the Lord" is not about fear.
+ * `{guide, term, text, isTitle}` with the words `preceding` and `following`. A
+ * term inside a longer one doesn't count: "fear of the Lord" is not about fear.
  */
 export function compileGuides(guides, locale) {
   const terms = guides.flatMap((guide) => {
@@ -56,7 +56,12 @@ export function compileGuides(guides, locale) {
         return [];
       }
       const {0: text, index: start} = match;
-      return {guide, term, text, isTitle, start, end: start + text.length};
+      const end = start + text.length;
+      const [preceding, following] = [
+        padded.slice(0, start),
+        padded.slice(end),
+      ];
+      return {guide, term, text, isTitle, start, end, preceding, following};
     });
     return found.filter((one) => !found.some((other) => isInside(one, other)));
   };

@@ -82,7 +82,11 @@ export function createMatcher(library) {
     }
 
     const cued = isStory ? [] : findAll('findCued');
-    const ranked = rankGuides(findAll('findTerms'), cued, wording)
+    // Counsel on our own anger or weariness is no answer about God's.
+    const terms = findAll('findTerms').filter(
+      (term) => !(term.guide.isHuman && wording.isSaidOfGod(term)),
+    );
+    const ranked = rankGuides(terms, cued, wording)
       .filter(({isNamed}, at) => isNamed || at === 0)
       .slice(0, MAX_GUIDE_HINTS);
     const isCued = ranked[0]?.isCued;

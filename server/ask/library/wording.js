@@ -55,6 +55,9 @@ export function compileWording(lists, locale) {
     'g',
   );
   const relations = new Set(lists.relations.split('|').map(foldWords));
+  const {before, after} = lists.ofGod;
+  const godBefore = before && RegExp(`(?:${before})$`);
+  const godAfter = after && RegExp(`^(?:${after})`);
 
   const asksOpenly = (words) =>
     open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words);
@@ -99,6 +102,9 @@ export function compileWording(lists, locale) {
     namesKin: (words) => words.search(kin) >= 0,
     withoutKin: (words) => words.replace(kin, ' '),
     isOnGettingAlong: (words) => relating.test(words),
+    /** Of a term that was found: "Does God get tired?", "the patience of God". */
+    isSaidOfGod: ({preceding, following}) =>
+      Boolean(godBefore?.test(preceding) || godAfter?.test(following)),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
 
