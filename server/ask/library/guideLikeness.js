@@ -26,6 +26,7 @@ export function compileGuideLikeness({examples, guides}, wording, locale) {
   ].map(({label, text, kind = 'example'}) => ({
     label,
     kind,
+    isSacred: kind === 'term' && wording.namesTheSacred(foldWords(text)),
     features: read(text),
   }));
 
@@ -52,7 +53,10 @@ export function compileGuideLikeness({examples, guides}, wording, locale) {
         cosines.set(one, (cosines.get(one) ?? 0) + shared / one.length);
       }
     }
+    // A jealous husband is most of "a jealous God", and nothing to do with it.
+    const isSacred = wording.namesTheSacred(foldWords(question));
     const nearest = [...cosines]
+      .filter(([one]) => isSacred || !one.isSacred)
       .filter(
         ([one, cosine]) =>
           (cosine * length) / one.length >= LEAST_HELD[one.kind],

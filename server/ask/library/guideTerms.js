@@ -8,11 +8,14 @@ const INFLECT = {
   tl: (word) => `${word}(?:n?g)?`,
 };
 
+/** "Afraid that God will leave" is not the fear of God. */
+const GAP = '(?: (?!(?:that|que) (?:god|dios|deus) )\\w+)? ';
+
 /** One word may come between those of a phrase: "dad just died". */
 function patternOf(words, locale) {
   const list = words.split(' ');
   return isSpaced(locale)
-    ? `(?<= )${list.map(INFLECT[locale]).join('(?: \\w+)? ')}(?= )`
+    ? `(?<= )${list.map(INFLECT[locale]).join(GAP)}(?= )`
     : list.join('[은는이가을를도]? ?');
 }
 

@@ -1,10 +1,9 @@
 import {compileCues} from './cues.js';
 import {foldWords} from './foldWords.js';
 import {compileGuideLikeness} from './guideLikeness.js';
-import {compileGuides} from './guideTerms.js';
 import {compileIntroductions} from './introductions.js';
 import {compileRequests} from './requests.js';
-import {isAbout, rankGuides} from './subjects.js';
+import {compileSubjectTerms, isAbout, rankGuides} from './subjects.js';
 import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
 
@@ -51,7 +50,7 @@ export function createMatcher(library) {
       const cues = (entries, field) =>
         compileCues(entries, field, library.wording[locale], locale);
       compiled.set(locale, {
-        findTerms: compileGuides(library.guides, locale),
+        findTerms: compileSubjectTerms(library.guides, wording, locale),
         findCued: cues(library.guides, 'cues'),
         findIntroduction: compileIntroductions(library, wording, locale),
         byCues: cues(library.traditions, 'cues'),
@@ -82,11 +81,9 @@ export function createMatcher(library) {
     }
 
     const cued = isStory ? [] : findAll('findCued');
-    // Counsel on our own anger or weariness is no answer about God's.
-    const terms = findAll('findTerms').filter(
-      (term) => !(term.guide.isHuman && wording.isSaidOfGod(term)),
-    );
-    const ranked = rankGuides(terms, cued, wording)
+    const terms = findAll('findTerms');
+    const meant = terms.filter(({isAside}) => !isAside);
+    const ranked = rankGuides(meant, cued, wording)
       .filter(({isNamed}, at) => isNamed || at === 0)
       .slice(0, MAX_GUIDE_HINTS);
     const isCued = ranked[0]?.isCued;
@@ -129,6 +126,9 @@ export function createMatcher(library) {
     const likelyTradition = ifAlike(likenessNeeded(isOpen, guide));
     const alike =
       isPersonal && isOpen && !tradition ? nearestGuide(question) : null;
+    const isAlike =
+      alike?.score >= LIKE_A_GUIDE &&
+      !terms.some((term) => term.isAside && term.guide === alike.guide);
     const confides = isOpen && !tradition && wording.confides(question);
     const isOnKin =
       isOpen && !tradition && isPersonal && wording.namesKin(words);
@@ -139,7 +139,7 @@ export function createMatcher(library) {
       guide,
       isWhole: Boolean(guide && isCued && !tradition && !isWorldly),
       tradition,
-      likelyGuide: alike?.score >= LIKE_A_GUIDE ? alike.guide : generalGuide,
+      likelyGuide: isAlike ? alike.guide : generalGuide,
       likelyTradition,
       hints,
       isPersonal,

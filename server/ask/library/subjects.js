@@ -1,11 +1,30 @@
 /** Which of the guides that a question names is its subject. */
 
+import {compileGuides} from './guideTerms.js';
+
 /** How many other words a question may have and still be about a subject. */
 const ROOM = {none: 0, impersonal: 1, personal: 9};
 /** "Sad because Mum died" is about grief: the cause comes before the mood. */
 const MOOD_SHARE = 0.3;
 /** A cue's words occur together, which says more than a term of their length. */
 const CUE_SHARE = 2;
+
+/**
+ * Finds the guides' terms. One `isAside` if its guide counsels the asker and it
+ * is said of someone else ("Is God lonely?"), and an idiom hides the terms
+ * inside it ("sick of my job").
+ */
+export function compileSubjectTerms(guides, wording, locale) {
+  const idioms = {terms: {[locale]: wording.idioms}};
+  const find = compileGuides([...guides, idioms], locale);
+  return (words) =>
+    find(words)
+      .filter(({guide}) => guide !== idioms)
+      .map((found) => ({
+        ...found,
+        isAside: found.guide.isInward && wording.isSaidOfAnother(found),
+      }));
+}
 
 /** The guides that are named, the likeliest subject first. */
 export function rankGuides(found, cued, wording) {

@@ -48,21 +48,25 @@ export function compileWording(lists, locale) {
   const who = marks('who');
   const open = marks('open');
   const saying = marks('saying');
+  const kinChoices = lists.choices.kin.replaceAll('$', '\\b');
   const kin = RegExp(
-    isSpaced(locale)
-      ? `(?<!\\S)(?:${lists.choices.kin.replaceAll('$', '\\b')})\\w*`
-      : lists.choices.kin,
+    isSpaced(locale) ? `(?<!\\S)(?:${kinChoices})\\w*` : lists.choices.kin,
     'g',
   );
   const relations = new Set(lists.relations.split('|').map(foldWords));
-  const {before, after} = lists.ofGod;
-  const godBefore = before && RegExp(`(?:${before})$`);
-  const godAfter = after && RegExp(`^(?:${after})`);
+  const ofAnother = (side, anchor) =>
+    lists.ofAnother[side].map((source) =>
+      RegExp(anchor(source.replace('<kin>', kinChoices))),
+    );
+  const anotherBefore = ofAnother('before', (source) => `${source}$`);
+  const anotherAfter = ofAnother('after', (source) => `^${source}`);
 
   const asksOpenly = (words) =>
     open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words);
 
   return {
+    idioms: lists.idioms?.split('|') ?? [],
+    namesTheSacred: (words) => sacred.test(words),
     namesBiblePeople: (words) => people.test(words),
     isPersonal: (words) => personal.test(words),
     /** "What did...?" asks about a story, not for counsel or doctrine. */
@@ -102,9 +106,10 @@ export function compileWording(lists, locale) {
     namesKin: (words) => words.search(kin) >= 0,
     withoutKin: (words) => words.replace(kin, ' '),
     isOnGettingAlong: (words) => relating.test(words),
-    /** Of a term that was found: "Does God get tired?", "the patience of God". */
-    isSaidOfGod: ({preceding, following}) =>
-      Boolean(godBefore?.test(preceding) || godAfter?.test(following)),
+    /** Of a term that was found: "Does God get tired?", "My wife is jealous". */
+    isSaidOfAnother: ({preceding, following}) =>
+      anotherBefore.some((one) => one.test(preceding)) ||
+      anotherAfter.some((one) => one.test(following)),
     /** "My husband" may be the subject, or only someone in the story. */
     mayBeInPassing: (term) => relations.has(term),
 
