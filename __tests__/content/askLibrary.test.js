@@ -64,7 +64,7 @@ test('every occasion has real passages and a name in every language', () => {
 test('a guide is given only to a question that is about its subject', () => {
   for (const [question, locale, id] of [
     ['Prayer', 'en', 'prayer'],
-    ['What is the fear of the Lord?', 'en', 'wisdom'],
+    ['What is the fear of the Lord?', 'en', 'fear-of-the-lord'],
     ['My dad just died and I am so sad', 'en', 'grief'],
     ['How can I love my husband better?', 'en', 'marriage'],
     ['My husband has gout', 'en', undefined],
@@ -120,6 +120,56 @@ test('cues find a subject that no one word names, and mind who did what', () => 
     ['Le fui infiel a mi esposa', 'es', 'making-amends'],
   ]) {
     assert.equal(match(question, locale).guide?.id, id, question);
+  }
+});
+
+function guideFor(question, locale) {
+  const {guide, likelyGuide} = match(question, locale);
+  return (guide ?? likelyGuide)?.id;
+}
+
+test('a word for a feeling has another sense when it is said of God', () => {
+  for (const [question, locale, id] of [
+    ['What does it mean to fear the Lord?', 'en', 'fear-of-the-lord'],
+    ['¿Qué es la ira de Dios?', 'es', 'gods-anger'],
+    ['Por que Deus tem ciúmes?', 'pt', 'gods-jealousy'],
+    ['Nagsisi ba ang Diyos?', 'tl', 'does-god-change'],
+    ['하나님은 왜 질투하시나요', 'ko', 'gods-jealousy'],
+    ['為什麼要懼怕神？', 'zh-Hant', 'fear-of-the-lord'],
+    ['What is a guilt offering?', 'en', 'sacrifices'],
+    ['Does God get tired?', 'en'],
+    ['Napapagod ba ang Diyos?', 'tl'],
+    ['하나님도 외로우신가요', 'ko'],
+    ['God, I am so tired', 'en', 'exhaustion'],
+    ['Tengo miedo de que Dios no me perdone', 'es', 'guilt'],
+  ]) {
+    assert.equal(guideFor(question, locale), id, question);
+  }
+});
+
+test("the asker is not counselled for someone else's fault, or for an idiom", () => {
+  for (const [question, locale, id] of [
+    ['I am so jealous', 'en', 'envy'],
+    ['My boyfriend is so jealous', 'en', 'any-trouble'],
+    ['Meu marido é muito ciumento', 'pt', 'any-trouble'],
+    ['My son lied to me', 'en', 'being-deceived'],
+    ['Mi amiga habla mal de mí', 'es', 'spoken-against'],
+    ['Laging galit ang tatay ko', 'tl', 'living-with-anger'],
+    ['친구가 돈을 빌려가고 안 갚아요', 'ko', 'being-deceived'],
+    ['我妈妈得了抑郁症', 'zh-Hans', 'loved-one-struggling'],
+  ]) {
+    assert.equal(guideFor(question, locale), id, question);
+  }
+  assert.notEqual(guideFor("I'm sick of my job", 'en'), 'illness');
+});
+
+test('feeling far from God is not an unanswered prayer', () => {
+  for (const [question, locale, id] of [
+    ['me siento lejos de dios y no se como volver', 'es', 'far-from-god'],
+    ['하나님이 멀게 느껴져요', 'ko', 'far-from-god'],
+    ['Dios no me escucha', 'es', 'unanswered-prayer'],
+  ]) {
+    assert.equal(guideFor(question, locale), id, question);
   }
 });
 

@@ -88,6 +88,7 @@ test(
       ['O que são as bem-aventuranças?', /de espírito/],
       ['팔복이 무엇인가요?', /가난한 자/],
       ['摩西的姐姐是谁？', /米利暗/],
+      ['大卫为什么被称为合神心意的人？', /合他心意的人/],
       ['Where is the golden rule?', /do to others/],
     ]) {
       const {body} = await ask(question);

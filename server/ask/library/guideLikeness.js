@@ -17,7 +17,10 @@ export function compileGuideLikeness({examples, guides}, wording, locale) {
   const language = languageOf(locale);
   // "My mother" is in every kind of trouble.
   const read = (text) =>
-    featuresOf(wording.withoutKin(foldWords(text)), language);
+    featuresOf(
+      wording.withoutKin(wording.withoutIdioms(foldWords(text))),
+      language,
+    );
   const texts = [
     ...examples.filter((one) => one.locale === locale),
     ...guides.flatMap(({id, terms}) =>

@@ -53,6 +53,7 @@ export function compileWording(lists, locale) {
     isSpaced(locale) ? `(?<!\\S)(?:${kinChoices})\\w*` : lists.choices.kin,
     'g',
   );
+  const idioms = lists.idioms.split('|').map(foldWords);
   const relations = new Set(lists.relations.split('|').map(foldWords));
   const ofAnother = (side, anchor) =>
     lists.ofAnother[side].map((source) =>
@@ -65,7 +66,9 @@ export function compileWording(lists, locale) {
     open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words);
 
   return {
-    idioms: lists.idioms?.split('|') ?? [],
+    idioms,
+    withoutIdioms: (words) =>
+      idioms.reduce((left, idiom) => left.replace(idiom, ' '), words),
     namesTheSacred: (words) => sacred.test(words),
     namesBiblePeople: (words) => people.test(words),
     isPersonal: (words) => personal.test(words),
