@@ -138,6 +138,7 @@ test('a word for a feeling has another sense when it is said of God', () => {
     ['為什麼要懼怕神？', 'zh-Hant', 'fear-of-the-lord'],
     ['What is a guilt offering?', 'en', 'sacrifices'],
     ['Does God get tired?', 'en'],
+    ['Deus dorme?', 'pt', 'god-never-tires'],
     ['Napapagod ba ang Diyos?', 'tl'],
     ['하나님도 외로우신가요', 'ko'],
     ['God, I am so tired', 'en', 'exhaustion'],
