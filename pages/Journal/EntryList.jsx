@@ -136,6 +136,7 @@ export default function EntryList() {
           keyboardShouldPersistTaps="handled"
           maxToRenderPerBatch={4}
           onEndReached={journal.showMore}
+          onEndReachedThreshold={1}
           renderItem={renderEntry}
           windowSize={5}
         />

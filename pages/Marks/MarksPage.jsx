@@ -78,6 +78,7 @@ export default function MarksPage() {
         onEndReached={() =>
           latest?.marks.length === limit && setLimit(limit + PAGE_SIZE)
         }
+        onEndReachedThreshold={1}
         renderItem={({item}) => (
           <MarkCard
             group={item}

@@ -110,6 +110,7 @@ export default function ResultList() {
       keyboardShouldPersistTaps="handled"
       maxToRenderPerBatch={1}
       onEndReached={isSettled ? loadMore : undefined}
+      onEndReachedThreshold={1}
       renderItem={renderScreenful}
       strictMode
       windowSize={5}
