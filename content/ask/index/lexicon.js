@@ -4,6 +4,8 @@
  * English term yields it with some chance, and expectation-maximisation shares
  * each of its occurrences among the English terms of the same text.
  */
+import {evenSample} from '../../evenSample.js';
+
 const ROUNDS = 5;
 const MOST_EXAMPLES = 600;
 const MOST_MEANINGS = 5;
@@ -16,13 +18,6 @@ const FOREIGN_DOUBT = 1;
 
 /** How readily a term is put down to no English word, per its frequency. */
 const BACKGROUND = 2;
-
-function evenSample(items, size) {
-  const step = items.length / size;
-  return step <= 1
-    ? items
-    : Array.from({length: size}, (_, at) => items[Math.floor(at * step)]);
-}
 
 function meaningsOf(allExamples, {totals, pairCount, chance, credit}) {
   const examples = evenSample(allExamples, MOST_EXAMPLES);

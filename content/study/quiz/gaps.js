@@ -1,6 +1,6 @@
 import {QUIZ_GAP} from '../../../logic/api/study.js';
 import {rangesOverlap} from '../../../logic/bible/verseIds.js';
-import {evenSample} from './verses.js';
+import {evenSample} from '../../evenSample.js';
 
 const WRONG_OPTIONS = 3;
 const WRONG_OPTIONS_KEPT = 5;

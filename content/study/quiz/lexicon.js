@@ -1,5 +1,5 @@
+import {evenSample} from '../../evenSample.js';
 import {TERMS} from './kinds.js';
-import {evenSample} from './verses.js';
 
 const FEWEST_VERSES = 4;
 const VERSES_SAMPLED = 24;

@@ -24,12 +24,3 @@ export async function readQuizVerses(contentDir, id) {
 }
 
 export const chapterIdOf = (id) => Math.floor(id / 1000);
-
-/** At most `count` of the items, spread from the first to the last. */
-export const evenSample = (items, count) =>
-  items.length <= count
-    ? items
-    : Array.from(
-        {length: count},
-        (_, index) => items[Math.floor((index * items.length) / count)],
-      );
