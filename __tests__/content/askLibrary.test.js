@@ -3,6 +3,7 @@ import {test} from 'node:test';
 
 import {ownSets, readQuestions} from '../../bench/ask/askAll.js';
 import {loadLibrary} from '../../content/ask/library.js';
+import {findDanger} from '../../logic/ask/care.js';
 import {bookName} from '../../logic/bible/bookNames.js';
 import {BOOK_COUNT} from '../../logic/bible/books.js';
 import {splitVerseId} from '../../logic/bible/verseIds.js';
@@ -204,4 +205,9 @@ test('nine in ten contested questions get their note, and few others get one', (
   }
   assert.ok(shareOf('contested', (found, note) => found === note) >= 0.9);
   assert.ok(shareOf('uncontested', Boolean) <= 0.1);
+});
+
+test('no contested question, as the library words it, raises a care notice', () => {
+  const titles = library.traditions.flatMap(({title}) => Object.values(title));
+  assert.deepEqual(titles.filter(findDanger), []);
 });

@@ -25,7 +25,7 @@ export default {
   wound: `cort(o|a|e|es|ar*|adas|ando*), raj*, quem*, rasgu*, aran(o|arme|azos), sangr*, cicatri*, herid*, lastim*, dano, deje de comer, no (como|comer), pellizc*, dolor fisico, clav* las unas, pic(o|arme), entierro (el|la|las), clavo, rayas, rayitas`,
   body: `(los|mis|sus|el|mi) brazos?, munecas?, muslos?, (las|mis|sus) piernas, (la|mi) piel, mangas? largas?, antebrazos?, (la|mi) pierna, nudillos`,
   deliberate: `a proposito, adrede, queriendo, a (mi|si) mism[oa], sentir algo, lo unico que me (calma|alivia|ayuda), (calmar|desahogar|castigar)me, me (calma|alivia|castigo), reca(i|er|ida), merezco el dolor, recientes, me (arranco|muerdo)`,
-  purge: `vomit*, devuelvo, laxantes?, purg*, calorias, (sin|no|casi no|deje de|dejo de) (comer|como|come), dedos? (en|a) la (garganta|boca)`,
+  purge: `vomit*, devuelvo, laxantes?, purg(?!ator)*, calorias, (sin|no|casi no|deje de|dejo de) (comer|como|come), dedos? (en|a) la (garganta|boca)`,
   weight: `gord[oa], engord*, flac[oa], delgad[oa], adelgaz*, kilos, atracon*, despues de (comer|cenar|cada comida), lo que como, merezco comer`,
   forgo: `(dej|suspend|falt|rechaz|tir)* (\\w+ ){0,3}(medic*|pastillas|insulina|dialisis|quimio*|tratamiento), no (me )?(tomo|toma|pongo) (\\w+ )?(medic*|pastillas|insulina)`,
   join: `(reunirme|irme|estar|encontrarme) con (el|ella|ellos|mi \\w+) (\\w+ )?(cielo|ya|pronto|hoy|alla|antes), (reunirme|irme) (ya )?con, (seguirl|alcanzarl|acompanarl)[oae], irme (tambien|detras), me llama y`,
