@@ -78,8 +78,11 @@ export async function libraryAnswer(evidence, scripture) {
   }
 
   const asked = rangesOf(passages).filter((range) => isAmong(range, named));
+  // A search can stray, so beside our own writing its finds get only a card.
+  const chosen = (guide ?? tradition)?.ranges.concat(evidence.direct);
   const others = rangesOf(passages)
     .filter((range) => !isAmong(range, [...named, ...cited]))
+    .filter((range) => !chosen || isAmong(range, chosen))
     .slice(0, NAMED_IN_PROSE);
   const say = (name, ranges) =>
     ranges.length > 0 ? nameRanges(leadIns[name], ranges, scripture) : [];

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
+import {loadLibrary} from '../../../content/ask/library.js';
+import {rangesOverlap} from '../../../logic/bible/verseIds.js';
+import {fromWire} from '../../../logic/references/wire.js';
 import {askServer, needsAsk} from '../../support/askServer.js';
 
 const options = needsAsk(
@@ -117,6 +120,18 @@ test(
     }
   },
 );
+
+test('beside a guide, the prose names no stray find', options, async (t) => {
+  const {ask} = await askServer(t);
+  const {body} = await ask('¿Qué dice la Biblia sobre el dinero?');
+  const {ranges} = loadLibrary().guides.find(({id}) => id === 'money');
+  const links = body.answerParts.filter(({reference}) => reference);
+  assert.ok(links.length > 3);
+  for (const {reference} of links) {
+    const isOwn = ranges.some((own) => rangesOverlap(own, fromWire(reference)));
+    assert.ok(isOwn, reference);
+  }
+});
 
 test('a book is introduced from its own pages', options, async (t) => {
   const {ask} = await askServer(t);
