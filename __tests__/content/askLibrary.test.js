@@ -175,6 +175,25 @@ test('feeling far from God is not an unanswered prayer', () => {
   }
 });
 
+test("a congregation's quarrel is the subject, not what it is over", () => {
+  for (const [question, locale] of [
+    ['my church is splitting over politics', 'en'],
+    ['Hay peleas en mi iglesia por el dinero', 'es'],
+    ['Nossa igreja está dividida por causa do louvor', 'pt'],
+    ['Nahahati ang simbahan namin dahil sa pera', 'tl'],
+    ['저희 교회가 정치 때문에 분열됐어요', 'ko'],
+    ['我們教會為了錢起紛爭', 'zh-Hant'],
+  ]) {
+    assert.equal(guideFor(question, locale), 'divided-church', question);
+  }
+  for (const question of [
+    'My church is fighting poverty',
+    'Why did the church split in 1054?',
+  ]) {
+    assert.notEqual(guideFor(question, 'en'), 'divided-church', question);
+  }
+});
+
 test('every example and cue names something that the library has', () => {
   const {guides, traditions, examples, wording} = library;
   const ids = new Set([...guides, ...traditions].map(({id}) => id));
