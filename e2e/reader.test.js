@@ -203,18 +203,37 @@ test('the search box takes references, book names and too much', async (t) => {
   await waitForChapter(phone, 'Jonas 1');
 });
 
+/** The texts of all that the server finds, best first. */
+async function searchOnServer(query, offset = 0) {
+  const {body} = await app.server.get(
+    `/bibles/bsb/search?q=${query}&offset=${offset}`,
+  );
+  const texts = body.results.map(({text}) => text);
+  const next = offset + texts.length;
+  return next < body.total
+    ? [...texts, ...(await searchOnServer(query, next))]
+    : texts;
+}
+
 test('scrolling reaches every result once', {timeout: 90_000}, async (t) => {
+  const expected = await searchOnServer('shepherd');
+  assert.ok(expected.length > 100);
   const phone = await app.open(t, {path: '/search'});
   await phone.byRole('searchbox').fill('shepherd');
-  const total = parseInt(await phone.byId('searchPage.total').innerText(), 10);
-  const results = phone.byId('searchPage.result');
-  const seen = new Set();
-  while (seen.size < total && !t.signal.aborted) {
-    const shown = await results.allInnerTexts();
-    assert.equal(new Set(shown).size, shown.length);
-    shown.forEach((text) => seen.add(text));
-    await results.last().evaluate((row) => row.scrollIntoView({block: 'end'}));
+  await phone.sees(`${expected.length} verses`);
+
+  const seen = new Map();
+  while (seen.size < expected.length && !t.signal.aborted) {
+    // In one step, since the list drops rows between any two.
+    const shown = await phone.page.evaluate(() => {
+      const rows = [
+        ...document.querySelectorAll('[data-testid="searchPage.result"]'),
+      ];
+      rows.at(-1).scrollIntoView({block: 'end'});
+      return rows.map((row) => [...row.children].map((el) => el.textContent));
+    });
+    assert.equal(new Map(shown).size, shown.length);
+    shown.forEach(([reference, text]) => seen.set(reference, text));
   }
-  assert.ok(total > 100);
-  assert.equal(seen.size, total);
+  assert.deepEqual([...seen.values()], expected);
 });
