@@ -22,10 +22,14 @@ async function write(phone, title, body) {
   await save(phone, title, body);
 }
 
-async function signIn(phone, {email}) {
+async function sendPassword(phone, {email}) {
   await field(phone, 'E-mail').fill(email);
   await phone.page.getByLabel('Password', {exact: true}).fill(PASSWORD);
   await phone.byId('signInPage').getByRole('button', {name: 'Sign in'}).click();
+}
+
+async function signIn(phone, user) {
+  await sendPassword(phone, user);
   await phone.byId('signInPage').waitFor({state: 'detached'});
 }
 
@@ -135,6 +139,46 @@ test('edits and drafts outlast a 401, unseen by the next user', async (t) => {
   });
   const firstAgain = app.server.withToken(body.token);
   assert.deepEqual(await titlesOf(firstAgain), ['1', '2', '3']);
+});
+
+/** A phone with an entry and a draft, whose account is gone and made again. */
+async function signInToRemade(t) {
+  const earlier = await app.server.signUp();
+  const phone = await openJournal(t, earlier);
+  await write(phone, 'Synced', 'Only here now');
+  await phone.sees('Up to date');
+  await phone.press('New entry');
+  await field(phone, 'Your words').fill('Half a thought');
+  await phone.press('Back');
+  await phone.sees('Half a thought');
+  await earlier.delete('/account', {password: PASSWORD});
+  const remade = await app.server.signUp({email: earlier.email});
+  await phone.page.reload();
+  await sendPassword(phone, remade);
+  await phone.sees('may be the only copy');
+  return {phone, remade};
+}
+
+test('an account that is made again can take what the device holds', async (t) => {
+  const {phone, remade} = await signInToRemade(t);
+  await phone.goOffline();
+  await phone.press('Add them to this account');
+  await phone.byId('remadeAccount').getByText('Needs connection').waitFor();
+  await phone.context.setOffline(false);
+  await phone.press('Add them to this account');
+  await phone.sees('Up to date');
+  await phone.sees('Only here now');
+  await phone.sees('Half a thought');
+  assert.deepEqual(await titlesOf(remade), ['Synced']);
+});
+
+test('an account that is made again can start empty', async (t) => {
+  const {phone, remade} = await signInToRemade(t);
+  await phone.press('Erase them');
+  await phone.sees('Nothing here yet');
+  const stored = await phone.page.evaluate(() => JSON.stringify(localStorage));
+  assert.doesNotMatch(stored, /Half a thought/);
+  assert.deepEqual(await titlesOf(remade), []);
 });
 
 test('signing out warns of unsynced edits, then clears the device', async (t) => {

@@ -88,6 +88,46 @@ test('a lost edit survives one made since on a device that never saw it', async 
   }
 });
 
+test('an account that the backup lacked is handed over, wherever that stops', async (t) => {
+  const [lost, restored] = [await serverFor(t), await serverFor(t)];
+  for (let writes = 0, isDone = false; !isDone; writes++) {
+    const device = await startDevice(await lost.signUp());
+    await device.save(entryOf({id: 'a', body: 'synced'}));
+    await device.replica.addToSet('planDays', 'worry/1');
+    await device.sync();
+    await device.save(entryOf({id: 'b', body: 'queued'}));
+    await device.replica.withShelf((shelf) => shelf.write([['draft.c', 'c']]));
+
+    const remade = await restored.signUp();
+    const handOver = () =>
+      device.replica.handOver(
+        remade.id,
+        async (request) => (await remade.post('/sync', request)).body,
+      );
+    device.writesLeft = writes;
+    isDone = await handOver().then(
+      () => true,
+      ({code}) => assert.equal(code, 'killed'),
+    );
+    await device.restart();
+    assert.deepEqual(device.bodies(), ['synced', 'queued']);
+
+    await handOver();
+    await device.replica.forget();
+    await device.signIn(remade);
+    await device.sync();
+    for (const each of [device, await newPhone(remade)]) {
+      assert.deepEqual(each.bodies(), ['synced', 'queued']);
+      assert.deepEqual(each.list('recovered'), []);
+      assert.ok(each.sets.planDays['worry/1']);
+    }
+    assert.deepEqual(
+      await device.replica.withShelf((shelf) => shelf.read(['draft.c'])),
+      ['c'],
+    );
+  }
+});
+
 test('a restart, or a second server, asks for nothing again', async (t) => {
   const first = await serverFor(t);
   const second = await startTestServer({sharing: first});

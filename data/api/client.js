@@ -16,12 +16,15 @@ export function setApiSession(next) {
   session = next;
 }
 
+export const tokenHeaders = (token) => ({Authorization: `Bearer ${token}`});
+
 export const sessionHeaders = () =>
-  session ? {Authorization: `Bearer ${session.token}`} : {};
+  session ? tokenHeaders(session.token) : {};
 
 client.interceptors.request.use((config) => {
   config.baseURL = serverAddress;
-  config.headers.set({...sessionHeaders(), 'X-Time-Zone': getTimeZone()});
+  // A request that brings its own token keeps it.
+  config.headers.set(sessionHeaders(), false).set('X-Time-Zone', getTimeZone());
   return config;
 });
 

@@ -1,5 +1,5 @@
 import {syncReplySchema} from '../../logic/api/sync';
 import {request} from './client';
 
-export const postSync = (data) =>
-  request({method: 'post', url: '/sync', data}, syncReplySchema);
+export const postSync = (data, headers) =>
+  request({method: 'post', url: '/sync', data, headers}, syncReplySchema);

@@ -7,7 +7,8 @@ import {userSchema} from '../../logic/api/accounts';
 import {entitlementSchema} from '../../logic/api/billing';
 import {postSignOut} from '../api/accounts';
 import Billing from '../api/Billing';
-import {setApiSession} from '../api/client';
+import {setApiSession, tokenHeaders} from '../api/client';
+import {postSync} from '../api/sync';
 import {replica} from '../database/replica';
 import {forgetToken, readToken, storeToken} from '../device/keychain';
 import {foregrounded, reconnected} from './appStatus';
@@ -62,6 +63,14 @@ const holdToken = (dispatch, token) =>
     },
   });
 
+const forgetRecords = () =>
+  replica.forget().catch((error) => {
+    // A browser without storage has nothing to clear.
+    if (error.code !== 'storage_unavailable') {
+      throw error;
+    }
+  });
+
 /** Takes the server's reply to a sign-in or a sign-up. */
 export const openSession =
   ({token, user}) =>
@@ -77,22 +86,27 @@ export const openSession =
     dispatch(sessionOpened(user));
   };
 
+/**
+ * For an account that was made again, after a deletion or a server's restore.
+ * What the device has of the earlier one joins it if `keep`, and is erased.
+ */
+export const openRemadeAccount = (session, keep) => async (dispatch) => {
+  if (keep) {
+    await replica.handOver(session.user.id, (data) =>
+      postSync(data, tokenHeaders(session.token)),
+    );
+  }
+  await forgetRecords();
+  await dispatch(openSession(session));
+};
+
 /** Ends the session and clears the device, unsynced edits included. */
 export const signOut = () => async (dispatch) => {
   // Not awaited: the device forgets the token even if the server never answers.
   postSignOut().catch(() => {});
   setApiSession(null);
   await forgetToken();
-  try {
-    await replica.forget();
-  } catch (error) {
-    // A browser without storage has nothing to clear.
-    if (error.code !== 'storage_unavailable') {
-      throw error;
-    }
-  } finally {
-    dispatch(userLeft());
-  }
+  await forgetRecords().finally(() => dispatch(userLeft()));
 };
 
 async function prepare({dispatch, getState}) {

@@ -154,20 +154,45 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
       return task();
     }, started);
 
+  /** `post(batch, cursor)` sends one request and gives its reply. */
+  function pushCopies(started, firstCursor, post) {
+    let cursor = firstCursor;
+    return pushEverything(
+      started.sets,
+      (...page) => whileOpen(started, () => copies.readAfter(...page)),
+      async (batch) => {
+        ({cursor} = await post(batch, cursor));
+      },
+    );
+  }
+
   /**
    * Gives a restored server what its backup lacks. The old cursor stays until
    * the end, so an interrupted resend is asked for again.
    */
   async function resend(started, firstCursor) {
-    let cursor = firstCursor;
-    await pushEverything(
-      started.sets,
-      (...page) => whileOpen(started, () => copies.readAfter(...page)),
-      async (batch) => {
-        ({cursor} = await send(toRequest(batch, cursor, started.owner)));
-      },
+    await pushCopies(started, firstCursor, (batch, cursor) =>
+      send(toRequest(batch, cursor, started.owner)),
     );
     await whileOpen(started, () => writeCopies([], {...state, cursor: null}));
+  }
+
+  async function handOver(userId, sendAsUser) {
+    const started = shelf;
+    await whileOpen(started, () => {});
+    await pushCopies(started, null, async (batch, cursor) => {
+      const reply = await sendAsUser(toRequest(batch, cursor, userId));
+      const lost = reply.refused.find(
+        ({collection, id}) => !started.queued.has(editKey(collection, id)),
+      );
+      if (lost) {
+        throw new AppError(lost.code);
+      }
+      return reply;
+    });
+    await whileOpen(started, async () =>
+      started.moveUnsentTo(await openShelf(storage, userId)),
+    );
   }
 
   async function sync() {
@@ -229,6 +254,12 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
 
     /** Pushes and pulls everything. Gives the codes of the refused records. */
     sync,
+
+    /**
+     * Gives all that the present owner has to another account, before that one
+     * is opened. The copies stay as they are, so a failure loses nothing.
+     */
+    handOver,
 
     /** Runs `task(shelf)`, for what else an owner keeps there. */
     withShelf: (task) => forOwner(() => task(shelf)),

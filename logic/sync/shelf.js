@@ -4,6 +4,7 @@ const READ_AT_ONCE = 100;
 
 export const editKey = (collection, id) => `queue.${collection}.${id}`;
 const isEditKey = (key) => key.startsWith('queue.');
+const isUnsent = (key) => !['sets', 'device'].includes(key);
 
 /**
  * One owner's part of async-storage: the queue, with a key for each edited
@@ -77,6 +78,14 @@ export async function openShelf(storage, owner) {
       if (united !== shelf.sets) {
         await write([['sets', united]]);
         shelf.sets = united;
+      }
+    },
+
+    /** One by one, so that the move needs no spare room in a full store. */
+    async moveUnsentTo(other) {
+      for (const key of (await allKeys()).filter(isUnsent)) {
+        await other.write([[key, ...(await read([key]))]]);
+        await shelf.dequeue([key]);
       }
     },
 

@@ -18,6 +18,7 @@ import {
   selectUser,
 } from '../../data/store/session';
 import {signInSchema, signUpSchema} from '../../logic/api/accounts';
+import RemadeAccountChoice from './RemadeAccountChoice';
 import ResetForm from './ResetForm';
 
 const pageId = 'signInPage';
@@ -37,13 +38,30 @@ export default function SignInPage(props) {
   // The address goes along to the reset form and back.
   const [email, setEmail] = useState(user?.email ?? '');
   const [isResetting, setIsResetting] = useState(false);
+  const [remade, setRemade] = useState(null);
 
-  async function enter(session) {
-    await dispatch(openSession(session));
+  function leave() {
     // On a slow line, the reader may have gone on to another screen.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
+  }
+
+  async function enter(session) {
+    if (user?.email === session.user.email && user.id !== session.user.id) {
+      setRemade(session);
+    } else {
+      await dispatch(openSession(session));
+      leave();
+    }
+  }
+
+  if (remade) {
+    return (
+      <Page testID={pageId}>
+        <RemadeAccountChoice onDone={leave} session={remade} />
+      </Page>
+    );
   }
 
   if (isResetting) {
