@@ -99,6 +99,49 @@ test(
   },
 );
 
+test('knows a phrase of a verse, in common words', withIndex, () => {
+  for (const [locale, question, reference] of [
+    ['en', 'Who is the man of sorrows?', 'Isaiah 53:3'],
+    ['en', 'where does FATHER OF LIGHTS come from', 'James 1:17'],
+    ['es', '¿Quién es el varon de dolores?', 'Isaiah 53:3'],
+    ['pt', 'o que quer dizer pai das luzes', 'James 1:17'],
+    ['tl', 'Sino ang Ama ng mga ilaw?', 'James 1:17'],
+    ['ko', '빛들의 아버지 뜻', 'James 1:17'],
+    ['zh-Hant', '眾光之父指的是誰？', 'James 1:17'],
+  ]) {
+    const {relevant, passages} = retrieve(question, locale);
+    const [{range, isDirect}] = passages;
+    assert.ok(relevant && isDirect, question);
+    assert.ok(rangesOverlap(range, fromWire(reference)), question);
+  }
+});
+
+test('knows a story by the rare words of one verse', withIndex, () => {
+  const found = retrieve('who tied a scarlet cord in a window', 'en');
+  assert.ok(found.relevant && finds(found, 'Joshua 2:18-21'));
+});
+
+test('takes no errand or greeting for a quotation', withIndex, () => {
+  for (const [locale, question] of [
+    ['en', 'who is the king of pop'],
+    ['en', 'where to buy olive oil cheap'],
+    ['pt', 'bom dia'],
+  ]) {
+    assert.equal(retrieve(question, locale).relevant, false, question);
+  }
+});
+
+test(
+  "takes no trouble for a quotation, though it has a verse's words",
+  withIndex,
+  () => {
+    const question = 'my daughter is at the point of death';
+    const isDirect = (isPersonal) =>
+      retrieve(question, 'en', {isPersonal}).passages[0].isDirect;
+    assert.deepEqual([isDirect(false), isDirect(true)], [true, false]);
+  },
+);
+
 test('keeps apart words that share a stem', withIndex, () => {
   assert.ok(finds(retrieve('¿A quién visitó María?', 'es'), 'Luke 1:39-45'));
 });

@@ -4,6 +4,7 @@ import {createIndexFile} from './indexFile.js';
 import {learnLexicon} from './lexicon.js';
 import {findNames} from './names.js';
 import {invert} from './postings.js';
+import {phrasingOf, unitsOf} from './text/phrasing.js';
 import {LANGUAGES} from './text/terms.js';
 import {verseFacts} from './verseFacts.js';
 import {Vocabulary} from './Vocabulary.js';
@@ -59,6 +60,18 @@ function writeLanguage(file, own, english) {
   }
 }
 
+/** A verse's translations into one language share a row, a line each. */
+function writePhrasings(file, wordings) {
+  wordings.forEach((byLanguage, place) => {
+    for (const [language, texts] of Object.entries(byLanguage)) {
+      const lines = texts.map((text) =>
+        phrasingOf(unitsOf(text, language), language),
+      );
+      file.addPhrasing(language, place, [...new Set(lines)].join('\n'));
+    }
+  });
+}
+
 export default async function buildIndex({outDir, ...inputs}) {
   if (inputs.built.length === 0) {
     throw new Error('no Bible is built');
@@ -85,5 +98,6 @@ export default async function buildIndex({outDir, ...inputs}) {
   for (const [name, byPlace] of Object.entries(verseFacts(material))) {
     file.addFact(name, byPlace);
   }
+  writePhrasings(file, material.wordings);
   file.close();
 }

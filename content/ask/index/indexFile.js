@@ -10,6 +10,8 @@ const SCHEMA = `
   CREATE TABLE postings (language, term, collection, documents, strengths, shares);
   CREATE INDEX postings_by_term ON postings (language, term);
   CREATE TABLE links (collection PRIMARY KEY, offsets, firsts, lasts, weights, asks);
+  CREATE TABLE phrasings (language, place, text);
+  CREATE INDEX phrasings_by_place ON phrasings (language, place);
   CREATE TABLE facts (name PRIMARY KEY, by_place);`;
 
 const pack = (Type, numbers) => Buffer.from(Type.from(numbers).buffer);
@@ -26,6 +28,7 @@ export function createIndexFile(outDir) {
     );
   const terms = inserter('terms', 7);
   const postings = inserter('postings', 6);
+  const phrasings = inserter('phrasings', 3);
   return {
     addTerm: (language, term, {rarity, uses, echo, isName, english}) =>
       terms.run(
@@ -64,6 +67,8 @@ export function createIndexFile(outDir) {
         Buffer.from(documents.map(({asks}) => asks)),
       );
     },
+    addPhrasing: (language, place, text) =>
+      phrasings.run(language, place, text),
     addFact: (name, byPlace) =>
       inserter('facts', 2).run(name, pack(Float32Array, byPlace)),
     close: () => database.exec('COMMIT').close(),
@@ -91,6 +96,9 @@ export function openIndexFile(contentDir) {
     database.prepare(`SELECT * FROM ${table} WHERE language = ? AND term = ?`);
   const terms = byTerm('terms');
   const postings = byTerm('postings');
+  const phrasings = database
+    .prepare('SELECT text FROM phrasings WHERE language = ? AND place = ?')
+    .pluck();
   const rowsOf = (table) => database.prepare(`SELECT * FROM ${table}`).all();
   return {
     links: Object.fromEntries(rowsOf('links').map(unpackLinks)),
@@ -109,6 +117,7 @@ export function openIndexFile(contentDir) {
         ...row,
         documents: unpack(Uint16Array, row.documents),
       })),
+    phrasing: (language, place) => phrasings.get(language, place) ?? '',
     close: () => database.close(),
   };
 }

@@ -15,6 +15,8 @@ const COVER_EXPONENTS = {
 const FULL_MATCH = 0.65;
 const CLOSENESS_EXPONENT = 4;
 const DIRECT_CLOSENESS = 0.5;
+/** A phrase of at most three verses. */
+const DIRECT_QUOTATION = 0.55;
 const ASKS_THE_SAME = 1.08;
 const LENGTH_EXPONENT = 0.2;
 const DOCUMENTS_FOLLOWED = 80;
@@ -82,8 +84,20 @@ const hintedLinks = (hints) =>
     )
     .filter(Boolean);
 
+/** A phrase that many verses have says little for any one of them. */
+const quotedLinks = ({places}) =>
+  places.map((place) => ({
+    first: place,
+    last: place,
+    weight: places.length ** -0.5,
+  }));
+
 /** Each kind of evidence by name, as a score for every verse. */
-export function gatherEvidence(index, tallies, {hints, concepts, asks}) {
+export function gatherEvidence(
+  index,
+  tallies,
+  {hints, concepts, asks, quoted},
+) {
   const {popularity, citedness, severity} = index.facts;
   const evidence = {
     verses: tallies.verses.matched,
@@ -95,6 +109,7 @@ export function gatherEvidence(index, tallies, {hints, concepts, asks}) {
     ),
     hinted: addLinks(hintedLinks(hints)),
     titled: addLinks(hintedLinks(concepts)),
+    quoted: addLinks(quotedLinks(quoted)),
     popularity,
     citedness,
     severity,
@@ -108,6 +123,10 @@ export function gatherEvidence(index, tallies, {hints, concepts, asks}) {
   return evidence;
 }
 
-/** Whether a key passage at this verse is described in the question's words. */
-export const isDirect = (evidence, place) =>
-  evidence.keyPassagesClose[place] >= DIRECT_CLOSENESS;
+/**
+ * Whether a key passage at this verse is described in the question's words, or
+ * the question quotes it. A trouble that is told in a verse's words is no quotation.
+ */
+export const isDirect = (evidence, place, isPersonal) =>
+  evidence.keyPassagesClose[place] >= DIRECT_CLOSENESS ||
+  (!isPersonal && evidence.quoted[place] >= DIRECT_QUOTATION);

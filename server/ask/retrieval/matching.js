@@ -53,7 +53,7 @@ function addPosting(tallies, posting, {word, weight, share}) {
 }
 
 /** A tally by name. Where a collection has both languages, each has half. */
-export function matchConcepts(index, concepts, language) {
+export function matchConcepts(index, concepts) {
   const names = [
     'verses',
     'nearby',
@@ -64,19 +64,15 @@ export function matchConcepts(index, concepts, language) {
   const tallies = Object.fromEntries(
     names.map((name) => [name, new Tally(index.links[name]?.offsets.length)]),
   );
-  const postingsOf = (terms, termLanguage) =>
-    terms.flatMap(({term, fit}) =>
-      index.postings(termLanguage, term).map((posting) => ({...posting, fit})),
-    );
-  concepts.forEach(({weight, own, english}, at) => {
+  concepts.forEach(({weight, postings}, at) => {
     const inBoth = new Set();
-    for (const posting of postingsOf(own, language)) {
-      inBoth.add(posting.collection);
-      addPosting(tallies, posting, {word: 2 * at, weight, share: 0.5});
-    }
-    for (const posting of postingsOf(english, 'en')) {
+    for (const posting of postings) {
+      if (posting.isOwn) {
+        inBoth.add(posting.collection);
+      }
       const share = inBoth.has(posting.collection) ? 0.5 : 1;
-      addPosting(tallies, posting, {word: 2 * at + 1, weight, share});
+      const word = posting.isOwn ? 2 * at : 2 * at + 1;
+      addPosting(tallies, posting, {word, weight, share});
     }
   });
   return tallies;

@@ -32,6 +32,11 @@ function lookUp(index, language, chances) {
   };
 }
 
+const postingsOf = (index, language, terms, {isOwn}) =>
+  terms.flatMap(({term, fit}) =>
+    index.postings(language, term).map((posting) => ({...posting, fit, isOwn})),
+  );
+
 /** A word weighs more for being rare, surely translated and apt to recur. */
 function toConcept(index, language, word) {
   const english = lookUp(index, 'en', word.english);
@@ -41,8 +46,12 @@ function toConcept(index, language, word) {
     ownSay * own.rarity + (1 - ownSay) * english.rarity * english.best;
   return {
     weight: rarity * (english.best > 0 ? Math.sqrt(english.echo) : 1),
-    own: own.terms,
     english: english.terms,
+    postings: [
+      ...postingsOf(index, language, own.terms, {isOwn: true}),
+      ...postingsOf(index, 'en', english.terms, {isOwn: false}),
+    ],
+    isUnheardOf: own.terms.length + english.terms.length === 0,
     uses: english.uses,
     isName: english.isName,
     glossary: word.glossary,
@@ -62,9 +71,10 @@ function hintedWord({topics: [heading = ''], weight}, words) {
 }
 
 /**
- * A concept is a word with the `own` and `english` terms, `{term, fit}`, that
- * may stand for it. `asked` has one for each word of the question; `concepts`
- * are the searchable ones and the hints', with weights that sum to 1.
+ * A concept is a word with the `english` terms, `{term, fit}`, that may stand
+ * for it, and the `postings` of its own language's terms and then of those.
+ * `asked` has one for each word of the question; `concepts` are the searchable
+ * ones and the hints', with weights that sum to 1.
  */
 export function buildQuery(index, words, {language, hints, isPersonal}) {
   const conceptOf = (word) => toConcept(index, language, word);

@@ -24,6 +24,7 @@ const WEIGHTS = {
   keyPassagesClose: [3.7, 4.1],
   hinted: [2.9, 2.5],
   titled: [6, 6],
+  quoted: [4, 4],
   popularity: [1.6, 0.4],
   citedness: [0.5, 0],
 };

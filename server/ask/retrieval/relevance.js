@@ -14,6 +14,9 @@ const WEIGHTS = {
   isOnGuide: 3.2,
   fitsVerse: 0.6,
   fitsKeyPassage: 2.5,
+  // Chosen with the others fixed.
+  surprise: 0.4,
+  quotesVerse: 4,
   // Not fitted: turning a trouble away costs more than comforting an errand.
   isPersonal: 0.7,
   // Not fitted: a published question on a passage is nearly always on topic.

@@ -8,6 +8,7 @@ import {isKinHint} from './kin.js';
 import {matchConcepts} from './matching.js';
 import {choosePassages} from './passages.js';
 import {buildQuery, titledRanges} from './query.js';
+import {findQuoted} from './quoting.js';
 import {rankVerses} from './ranking.js';
 import {confidenceIn, LEAST_CONFIDENCE} from './relevance.js';
 import {recycleScores} from './scores.js';
@@ -19,16 +20,15 @@ const NOTHING = {passages: [], titled: [], relevant: false, confidence: 0};
 /**
  * Opens the index that the step `ask/index` builds, and throws if it is absent.
  *
- * `retrieve` gives `{passages: [{range, score, isDirect}], titled,
- * relevant, confidence}`, best first and in KJV numbering. `isDirect` marks a passage
- * that is known by the question's very words, and `titled` holds those that it
- * calls by name, as "the Beatitudes".
+ * `retrieve` gives `{passages: [{range, score, isDirect}], titled, relevant,
+ * confidence}`, best first and in KJV numbering. `isDirect` marks a passage
+ * that is known by the question's very words or quoted in it, and `titled`
+ * holds those that it calls by name, as "the Beatitudes".
  *
- * `hints` are `[{topics, ranges,
- * weight}]`: English headings and passages of a subject that the question is
- * known to be about. `isPersonal` says that the asker speaks of themselves,
- * `isStory` that a well-known Bible name occurs, and `mayBeErrand` that a word
- * such as "hotel" stands beside it.
+ * `hints` are `[{topics, ranges, weight}]`: English headings and passages of a
+ * subject that the question is known to be about. `isPersonal` says that the
+ * asker speaks of themselves, `isStory` that a well-known Bible name occurs,
+ * and `mayBeErrand` that a word such as "hotel" stands beside it.
  */
 export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
@@ -57,20 +57,32 @@ export function openRetriever({contentDir}) {
       return NOTHING;
     }
     recycleScores();
-    const tallies = matchConcepts(index, concepts, language);
+    const tallies = matchConcepts(index, concepts);
     const asks = askedFor(question, language);
-    const evidence = gatherEvidence(index, tallies, {hints, concepts, asks});
+    const quoted = findQuoted(
+      index,
+      question,
+      language,
+      tallies.verses.matched,
+    );
+    const evidence = gatherEvidence(index, tallies, {
+      hints,
+      concepts,
+      asks,
+      quoted,
+    });
     const scores = rankVerses(evidence, concepts, isPersonal);
     const passages = choosePassages(scores, index.facts.bonds).map(
       ({range, score, place}) => ({
         range,
         score,
-        isDirect: isDirect(evidence, place),
+        isDirect: isDirect(evidence, place, isPersonal),
       }),
     );
     const confidence = confidenceIn({
       ...readSignals(index, {question, asked, hints: named, evidence}),
       wording: weighWording(question, language),
+      quotesVerse: quoted.strength,
       isPersonal,
       isStory,
       mayBeErrand,

@@ -2,6 +2,8 @@
  * The signs that a question is one for the Bible. All but one rest on the
  * Bibles and our own writing, so they hold whichever sources the index has.
  */
+import {surpriseAt} from './surprise.js';
+
 const NAMES_THE_BIBLE = /b[ií]bl[eií]|성경|[圣聖][经經]/i;
 
 /** A word in fewer documents than this may be there by accident. */
@@ -42,10 +44,7 @@ function familiarity(index, {english}) {
 
 /** "David Beckham": a Bible name, and then a word that nothing has. */
 const hasSurname = (asked) =>
-  asked.some(
-    ({own, english}, at) =>
-      asked[at - 1]?.isName && own.length + english.length === 0,
-  );
+  asked.some(({isUnheardOf}, at) => asked[at - 1]?.isName && isUnheardOf);
 
 /** Each sign by name, as a number. `asked` has a concept for each word. */
 export function readSignals(index, {question, asked, hints, evidence}) {
@@ -66,6 +65,7 @@ export function readSignals(index, {question, asked, hints, evidence}) {
     mentionsGuide: hints.length > 0,
     isOnGuide: hints.some(({weight}) => weight >= 1),
     fitsVerse: reach * most(evidence.verses) ** 3,
+    surprise: surpriseAt(asked, evidence.nearby),
     isStudyQuestion:
       asked.length > 2 &&
       known * most(evidence.questionsClose ?? []) >= SAME_QUESTION,
