@@ -142,6 +142,23 @@ test(
   },
 );
 
+test('gives Korean its spaces back, and leaves the rest', withIndex, () => {
+  const {respace} = (retriever ??= openRetriever({contentDir}));
+  const clean = '모세의 형은 누구인가요?';
+  const unspaced = clean.replaceAll(' ', '');
+  for (const typed of [clean, unspaced, unspaced.normalize('NFD')]) {
+    assert.equal(respace(typed), clean);
+  }
+  const letters = fc.constantFrom(...'하나님은사랑이시다 a1?爱');
+  const unspace = (text) => text.replaceAll(' ', '');
+  fc.assert(
+    fc.property(fc.string({unit: letters, size: 'medium'}), (text) =>
+      assert.equal(unspace(respace(text)), unspace(text)),
+    ),
+    {seed: 1},
+  );
+});
+
 test('keeps apart words that share a stem', withIndex, () => {
   assert.ok(finds(retrieve('¿A quién visitó María?', 'es'), 'Luke 1:39-45'));
 });

@@ -18,6 +18,11 @@ export default [
     optionalNeeds: TRANSLATIONS.filter(({editionOf}) => !editionOf).map(
       ({id}) => `bibles/${id}`,
     ),
-    data: [here('./guides'), here('./traditions'), here('./index/keyPassages')],
+    data: [
+      here('./guides'),
+      here('./traditions'),
+      here('./examples'),
+      here('./index/keyPassages'),
+    ],
   },
 ];

@@ -127,7 +127,8 @@ export function createUnderstanding() {
     }
 
     const locales = [locale, ...preferred];
-    const {named, isOutsideCanon, rest} = readCitations(question, locales);
+    const {named, isOutsideCanon, ...cited} = readCitations(question, locales);
+    const rest = retriever.respace(cited.rest);
     const matched = match(rest, locale);
     const {hints, isPersonal} = matched;
     // "What does Romans 8:28 mean?" leaves nothing to search for.

@@ -1,9 +1,11 @@
+import {loadExamples} from '../examples.js';
 import {readMaterial} from './collections.js';
 import {learnEchoes} from './echoes.js';
 import {createIndexFile} from './indexFile.js';
 import {learnLexicon} from './lexicon.js';
 import {findNames} from './names.js';
 import {invert} from './postings.js';
+import {learnSpacing} from './text/koreanSpacing.js';
 import {phrasingOf, unitsOf} from './text/phrasing.js';
 import {LANGUAGES} from './text/terms.js';
 import {verseFacts} from './verseFacts.js';
@@ -72,6 +74,12 @@ function writePhrasings(file, wordings) {
   });
 }
 
+/** Scripture for its names, and then our own writing for today's endings. */
+const koreanTexts = ({verses, library}) => [
+  ...[...verses, ...library].flatMap(({parts}) => parts.ko?.[0][0] ?? []),
+  ...loadExamples().flatMap(({locale, text}) => (locale === 'ko' ? text : [])),
+];
+
 export default async function buildIndex({outDir, ...inputs}) {
   if (inputs.built.length === 0) {
     throw new Error('no Bible is built');
@@ -99,5 +107,8 @@ export default async function buildIndex({outDir, ...inputs}) {
     file.addFact(name, byPlace);
   }
   writePhrasings(file, material.wordings);
+  for (const clue of learnSpacing(koreanTexts(collections))) {
+    file.addSpacingClue(...clue);
+  }
   file.close();
 }

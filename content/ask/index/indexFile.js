@@ -12,6 +12,7 @@ const SCHEMA = `
   CREATE TABLE links (collection PRIMARY KEY, offsets, firsts, lasts, weights, asks);
   CREATE TABLE phrasings (language, place, text);
   CREATE INDEX phrasings_by_place ON phrasings (language, place);
+  CREATE TABLE spacing (clue PRIMARY KEY, weight) WITHOUT ROWID;
   CREATE TABLE facts (name PRIMARY KEY, by_place);`;
 
 const pack = (Type, numbers) => Buffer.from(Type.from(numbers).buffer);
@@ -29,6 +30,7 @@ export function createIndexFile(outDir) {
   const terms = inserter('terms', 7);
   const postings = inserter('postings', 6);
   const phrasings = inserter('phrasings', 3);
+  const spacing = inserter('spacing', 2);
   return {
     addTerm: (language, term, {rarity, uses, echo, isName, english}) =>
       terms.run(
@@ -69,6 +71,7 @@ export function createIndexFile(outDir) {
     },
     addPhrasing: (language, place, text) =>
       phrasings.run(language, place, text),
+    addSpacingClue: (clue, weight) => spacing.run(clue, weight),
     addFact: (name, byPlace) =>
       inserter('facts', 2).run(name, pack(Float32Array, byPlace)),
     close: () => database.exec('COMMIT').close(),
@@ -99,6 +102,9 @@ export function openIndexFile(contentDir) {
   const phrasings = database
     .prepare('SELECT text FROM phrasings WHERE language = ? AND place = ?')
     .pluck();
+  const spacing = database
+    .prepare('SELECT weight FROM spacing WHERE clue = ?')
+    .pluck();
   const rowsOf = (table) => database.prepare(`SELECT * FROM ${table}`).all();
   return {
     links: Object.fromEntries(rowsOf('links').map(unpackLinks)),
@@ -118,6 +124,7 @@ export function openIndexFile(contentDir) {
         documents: unpack(Uint16Array, row.documents),
       })),
     phrasing: (language, place) => phrasings.get(language, place) ?? '',
+    spacingWeight: (clue) => spacing.get(clue),
     close: () => database.close(),
   };
 }

@@ -1,5 +1,6 @@
 import {openIndexFile} from '../../../content/ask/index/indexFile.js';
 import {askedFor} from '../../../content/ask/index/text/interrogatives.js';
+import {restoreSpacing} from '../../../content/ask/index/text/koreanSpacing.js';
 import {languageOf} from '../../../content/ask/index/text/terms.js';
 import {gatherEvidence, isDirect} from './evidence.js';
 import {openExamples} from './examples.js';
@@ -29,6 +30,8 @@ const NOTHING = {passages: [], titled: [], relevant: false, confidence: 0};
  * subject that the question is known to be about. `isPersonal` says that the
  * asker speaks of themselves, `isStory` that a well-known Bible name occurs,
  * and `mayBeErrand` that a word such as "hotel" stands beside it.
+ *
+ * `respace` gives a text back with the spaces that its Korean lacks.
  */
 export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
@@ -95,5 +98,9 @@ export function openRetriever({contentDir}) {
     };
   }
 
-  return {retrieve, close: index.close};
+  return {
+    retrieve,
+    respace: (text) => restoreSpacing(text, index.spacingWeight),
+    close: index.close,
+  };
 }
