@@ -14,9 +14,10 @@ const numbersFrom = ([first, last]) =>
 
 /** The 66 books, as many to a line as their names allow. */
 export default function BookList(props) {
-  const {onChoose, presentBook} = props;
+  const {isOnCard, onChoose, presentBook} = props;
   const {colors} = useTheme();
   const {t, locale} = useStrings();
+  const tile = {backgroundColor: isOnCard ? colors.tint : colors.card};
 
   return Object.entries(TESTAMENTS).map(([testament, books]) => (
     <Fragment key={testament}>
@@ -28,10 +29,7 @@ export default function BookList(props) {
             label={bookName(book, locale)}
             look={book === presentBook ? 'filled' : 'text'}
             onPress={() => onChoose(book)}
-            style={[
-              styles.book,
-              book !== presentBook && {backgroundColor: colors.card},
-            ]}
+            style={[styles.book, book !== presentBook && tile]}
           />
         ))}
       </WrapRow>

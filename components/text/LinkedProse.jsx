@@ -6,6 +6,9 @@ import useOpenPassage from '../hooks/useOpenPassage';
 import {inlineControl} from './inlineControl';
 import SerifText from './SerifText';
 
+/** A line must not end on the "1" of "1 Peter". */
+const keptWithBook = (label) => label.replace(/^(\d) /, '$1\u00a0');
+
 /** Prose as `[{text, reference?}]`, whose references open the reader. */
 export default function LinkedProse(props) {
   const {parts, translationId, ...textProps} = props;
@@ -22,7 +25,7 @@ export default function LinkedProse(props) {
             )}
             key={index}
             style={[styles.link, {color: colors.link}]}>
-            {text}
+            {keptWithBook(text)}
           </Text>
         ) : (
           text

@@ -58,7 +58,7 @@ export default function SearchFilters() {
           options={PARTS.map((value) => ({value, label: nameOf(value)}))}
           value={scope}
         />
-        <BookList onChoose={chooseScope} presentBook={scope} />
+        <BookList isOnCard onChoose={chooseScope} presentBook={scope} />
       </SheetPopup>
     </WrapRow>
   );
