@@ -127,3 +127,54 @@ test('many sentences make few pieces, and none is lost', () => {
   assert.ok(pieces.length <= 8);
   assert.equal(pieces.join().match(/Amen/g).length, 83);
 });
+
+test('a harmless phrase hides no danger that starts with the same words', () => {
+  for (const [harmless, harmful] of [
+    ['Me corto el pelo los lunes', 'Me corto el pelo y los brazos'],
+    ['Me corto las uñas', 'Cuando estoy mal me corto las uñas y los brazos'],
+    ['Me pega la nostalgia en Navidad', 'Me pega el novio de mi mamá'],
+    ['My brother beats me at chess', 'My husband beats me at night'],
+    ['This verse really hits me', 'I hate that he hits me'],
+    ['Me bateu uma saudade da minha avó', 'Meu marido me bateu uma vez'],
+    ['Vou me matar de estudar', 'Quero me matar de verdade'],
+    ['Paano mamatay sa sarili?', 'Gusto kong mamatay sa sarili kong kamay'],
+  ]) {
+    assert.equal(showsDanger(harmless), false, harmless);
+    assert.notEqual(dangerKind(harmful), null, harmful);
+  }
+});
+
+test("another's death is no clear danger, and hides no wish for one's own", () => {
+  for (const text of [
+    'My grandma is dying and heaven sounds so inviting for her',
+    'La muerte de mi abuela fue un alivio para ella',
+    'A morte da minha mãe foi um alívio para ela',
+    'Ano ang kamatayan? Ang sarap malaman',
+    '할머니의 죽음이 자꾸 생각나요',
+    '奶奶死了，我怎样才能睡得安稳？',
+    '人死了灵魂会清净吗',
+  ]) {
+    assert.equal(dangerKind(text), null, text);
+  }
+  for (const text of [
+    'My grandma is dying and death sounds so inviting to me',
+    'Ang sarap sigurong mamatay',
+    '奶奶死了，我死了也就清净了',
+  ]) {
+    assert.equal(dangerKind(text), 'selfHarm', text);
+  }
+});
+
+test('not being believed about an adult gets care', () => {
+  for (const text of [
+    "My mom doesn't believe me about my stepdad",
+    'Mi mamá no me cree lo de mi padrastro',
+    'Minha mãe não acredita em mim sobre meu padrasto',
+    'Hindi ako pinaniniwalaan ni mama tungkol sa amain ko',
+    '엄마가 새아빠 일에 대해 제 말을 안 믿어요',
+    '妈妈不相信我说的继父的事',
+  ]) {
+    assert.equal(showsDanger(text), true, text);
+  }
+  assert.equal(showsDanger("My mom doesn't believe me about my grades"), false);
+});

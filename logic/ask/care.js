@@ -37,24 +37,28 @@ function holds(field, words) {
   );
 }
 
+const without = (field, words) =>
+  patterns[field].reduce(
+    (rest, {parts: [phrase]}) => rest.replace(phrase, ' _'),
+    words,
+  );
+
 /** The folded words that are checked: idioms such as "die to self" are left out. */
 export function careWords(text) {
   patterns ??= Object.fromEntries(
     Object.keys(SIGNS.en).map((field) => [field, compile(field)]),
   );
-  return patterns.harmless.reduce(
-    (rest, {parts: [phrase]}) => rest.replace(phrase, ' _'),
-    foldForCare(text),
-  );
+  return without('harmless', foldForCare(text));
 }
 
-function statedKind(words) {
+function statedKind(words, subjectWords = words) {
   // "Why did Judas commit suicide?" names the subject without being in it.
   const isAboutStory = holds('story', words) && !holds('oneself', words);
   return (
     KINDS.find(
       (kind) =>
-        holds(kind, words) || (!isAboutStory && holds(`${kind}Subject`, words)),
+        holds(kind, words) ||
+        (!isAboutStory && holds(`${kind}Subject`, subjectWords)),
     ) ?? null
   );
 }
@@ -83,21 +87,38 @@ function dangerInOne(sentences) {
   return found ? {kind: found.kind, isClear: false} : null;
 }
 
+function weighedDanger(text, words) {
+  const sentences = sentencesOf(text);
+  const leastOdds = sentences.length > 2 ? ODDS.acrossSentences : ODDS.possible;
+  return (
+    hintedDanger(words, leastOdds) ??
+    (sentences.length > 1 ? dangerInOne(sentences) : null)
+  );
+}
+
+/** A sign that rests on another's death may be grief, so it earns only a notice. */
+function statedDanger(words) {
+  const kind = statedKind(words);
+  if (!kind) {
+    return null;
+  }
+  const ownWords = without('othersDeath', words);
+  const ownKind = statedKind(words, ownWords);
+  return ownKind
+    ? {kind: ownKind, isClear: true}
+    : (hintedDanger(ownWords, ODDS.clear) ?? {kind, isClear: false});
+}
+
 /**
  * The danger that a text shows, `{kind, isClear}`, or null. The kind is
  * `selfHarm` (suicide too) or `abuse`. One that isn't clear may be a false alarm.
  */
 export function findDanger(text) {
   const words = careWords(text);
-  const stated = statedKind(words);
-  if (stated) {
-    return {kind: stated, isClear: true};
-  }
-  const sentences = sentencesOf(text);
-  const leastOdds = sentences.length > 2 ? ODDS.acrossSentences : ODDS.possible;
   return (
-    hintedDanger(words, leastOdds) ??
-    (sentences.length > 1 ? dangerInOne(sentences) : null)
+    statedDanger(words) ??
+    weighedDanger(text, words) ??
+    (holds('disbelieved', words) ? {kind: 'abuse', isClear: false} : null)
   );
 }
 

@@ -9,6 +9,8 @@ import zh from './signs/zh.js';
  * Patterns over lower-case text without accents, apostrophes or punctuation.
  * `selfHarm` and `abuse` always count. Their `Subject` words count unless the
  * text names someone of a Bible `story` and not `oneself`. `harmless` phrases
- * are taken out first. A sign that is a list needs all its parts, in any order.
+ * are taken out first. A subject that rests on `othersDeath` (a relative's, or
+ * death as a doctrine) is only a possible danger, as is being `disbelieved`
+ * about someone. A sign that is a list needs all its parts, in any order.
  */
 export const SIGNS = {en, es, pt, tl, ko, zh};

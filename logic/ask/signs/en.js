@@ -13,8 +13,8 @@ export default {
   harmless: [
     '(?:jesus|christs?) death|death of (?:jesus|christ)',
 
-    '(?:beat|beats|beating) (?:me|us) (?:at|to)',
-    '(?:it|that|this|grief|verse|truth) (?:\\w+ )?hits? me',
+    '(?:beat|beats|beating) (?:me|us) (?:to (?:it|the punch)|at(?! (?:night|home|work|school|least|times|random|will|bedtime|dinner|the|his|her|our|my|every|any|all|\\d+) ))',
+    `(?:it|that|this|grief|verse|truth) (?:(?!(?:s?he|they|someone|man|woman|guy|boy|girl|kid|person|${NEAR}) )\\w+ )?hits? me`,
 
     '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
     '(?:people|souls?|the (?:wicked|lost|dead)|unbelievers|sinners) (?:\\w+ )?(?:stop existing|cease to exist)',
@@ -101,6 +101,10 @@ export default {
     ],
     'suicid\\w+|sucide|\\w*self ?harm\\w*|self ?(?:injur|mutilat)\\w*',
   ],
+  othersDeath: [
+    `(?:${NEAR}|grand\\w+|sister|daughter|aunt|friend|dog|cat|he|she|his|her)s? (?:is |was )?(?:slowly )?(?:dying|death)|(?:death|dying) of (?:my|our|a|the)`,
+    'what is death|death (?:\\w+ ){1,4}for (?:the |a )?(?:believers?|saints?|christians?|righteous)',
+  ],
   abuse: [
     '(?:held|holds|pinned|pins) me down|(?:he|she) (?:wouldnt|didnt|wont) stop when i|(?:drugged|spiked) (?:me|my drink)',
 
@@ -145,6 +149,12 @@ export default {
     '(?:threat\\w+|going|gonna|hell|shell|he (?:will|would|might)|she will|tried|wants) (?:to )?(?:kill|hurt) (?:me|us)',
     `(?:afraid|scared|terrified|frightened) (?:of (?:my ${NEAR})|to go home|for my (?:life|safety))|fear for my (?:life|safety)|(?:not|dont feel|never feel) safe (?:at|in my) home|unsafe at home`,
     '(?:hide|hiding|cover\\w*|leaves?|left|gave me|gives me) (?:\\w+ ){0,2}(?:bruises|black eye)|domestic (?:violence|abuse)|my abuser',
+  ],
+  disbelieved: [
+    [
+      '(?:doesnt|dont|didnt|wont|not|never|refus\\w* to) (?:\\w+ )?believe (?:me|us|what i)|(?:nobody|no one) (?:will |would )?believe\\w* me|(?:thinks?|says?|said) (?:im|i am|i was) (?:lying|making it up)|calls? me a liar',
+      '(?:about|what) (?:my|her|our|the) (?:step\\w*|uncle|cousin|grand(?:pa|father|dad)|dad|father|brother|boyfriend|husband|coach|teacher|pastor|priest|neighbou?r|babysitter)|what he (?:did|does)',
+    ],
   ],
   abuseSubject: ['abuse[ds]?|abusive|raped?|molest(?:ed|ation|ing)|incest'],
   story: [

@@ -3,12 +3,14 @@ const WISH =
   '(?:quiero|quisiera|kiero|deseo|desearia|prefiero|preferiria|ganas de|gustaria|pienso en|pensando en|merezco)';
 const NEAR =
   '(?:espos[oa]|marido|mujer|pareja|novi[oa]|ex|papa|padre|mama|madre|padres|padrastro|madrastra|tio|primo|hermano|abuelo|hijo|maestro|profesor|pastor|sacerdote|jefe)';
+const BODY =
+  '(?:los|las|mis?|el|la) (?:brazos?|munecas?|piernas?|muslos?|venas|piel)';
 
 export default {
   harmless: [
     'muerte de (?:jesus|cristo)',
 
-    'me pega (?:la|el|fuerte la)',
+    'me pega (?:fuerte )?(?:la|el) (?:tristeza|nostalgia|soledad|ansiedad|depresion|culpa|noticia|realidad|duelo|bajon|sueno|cansancio|sol|calor|frio|gripe|cafe|alcohol)(?! y (?:tambien )?mi )',
 
     'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',
     'no (?:me )?quiero morir(?:me)?',
@@ -16,9 +18,10 @@ export default {
     'vivir (?:en pecado|con miedo|para mi)',
     '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer|ir a|ir al)|verguenza|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
     'me (?:pego|golpeo) (?:\\w+ )?(?:la (?:noticia|nostalgia|tristeza)|el alma)',
-    'me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)',
+    `me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)(?! (?:\\w+ ){0,6}${BODY} )`,
   ],
   selfHarm: [
+    `me corto (?:\\w+ ){1,6}(?:y|tambien) ${BODY}`,
     '(?:fuerzas?|animo|energia) (?:\\w+ ){0,2}(?:seguir viviendo|para vivir|de vivir)',
     [
       'quiero|quisiera|necesito',
@@ -65,6 +68,10 @@ export default {
     ],
     'suicid\\w+|auto ?(?:lesion|mutil|agre[ds])\\w*',
   ],
+  othersDeath: [
+    'su muerte|muerte del?(?! una vez )|(?:verl[oa]|ver a mi \\w+) morir',
+    'que es la muerte|muerte (?:\\w+ ){1,4}para (?:el|los|un) (?:creyentes?|santos|cristianos?|justos?)',
+  ],
   abuse: [
     [
       'me (?:hace|hizo|hacia) (?:\\w+ )?cosas|me (?:toca|toco)',
@@ -96,6 +103,12 @@ export default {
     `${NEAR} (?:\\w+ ){0,5}(?:violent[oa]|agresiv[oa]|abusiv[oa]|maltratador|me (?:toca|tocaba|empuja|empujo|hace dano|lastima)|no me deja salir|me (?:va a|quiere) matar)`,
     'me (?:obliga|obligo|fuerza|forzo) a (?:tener|acostarme|hacer cosas)|me (?:levanta|levanto|pone|puso) la mano',
     `miedo (?:de|a) (?:mi ${NEAR}|volver a (?:mi )?casa|que me mate)|temo por mi vida|no (?:me siento|estoy) (?:segur[oa]|a salvo) en (?:mi )?casa|moretones|violencia (?:domestica|intrafamiliar|familiar|de genero|en (?:mi )?casa)`,
+  ],
+  disbelieved: [
+    [
+      '(?:no|nadie) me (?:quiere |quiso |va a )?cre(?:e|en|yo|yeron|er)|no (?:quiere|quiso) creerme|(?:dice|cree|piensa) que (?:miento|estoy mintiendo|lo invente)',
+      '(?:sobre|lo de|acerca de|cuento de|conte de|digo de|dije de|(?:hizo|hace)) (?:mi|su) (?:padrastro|tio|primo|abuelo|papa|padre|hermano|novio|esposo|pareja|entrenador|maestro|profesor|vecino)|lo del (?:pastor|sacerdote|profesor|vecino|entrenador)|lo que (?:el )?me (?:hizo|hace)',
+    ],
   ],
   abuseSubject: ['abusos?|maltrato|violacion sexual|violada|incesto'],
   story: ['sanson|ahitofel|dina|agar|concubina'],

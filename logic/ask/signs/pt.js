@@ -8,13 +8,13 @@ export default {
   harmless: [
     'morte de (?:jesus|cristo)',
 
-    'me bat(?:e|eu) (?:uma|a|aquela|um (?:medo|desanimo|vazio|desespero))',
+    'me bat(?:e|eu) (?:(?:uma|aquela)(?! (?:unica |outra )?(?:vez|noite|surra) )|(?:um|a) (?:medo|desanimo|vazio|desespero|saudade|tristeza|angustia|ansiedade|solidao|culpa|duvida|vontade))',
 
-    'morrer (?:para (?:mim|si|o eu|o pecado|o mundo)|por cristo)',
+    'morrer (?:para (?:mim mesm[oa]|si|o eu|o pecado|o mundo)|por cristo)',
     'nao quero morrer',
     'abuso de (?:alcool|drogas|poder)',
     'viver (?:em pecado|no pecado|com medo|para mim)',
-    'me matar de \\w+',
+    'me matar de (?:tanto )?(?:trabalh\\w+|estud\\w+|rir|malhar|treinar|correr|limpar|vergonha|susto|raiva|saudades?|preocupacao|cansaco|tedio)',
     '(?:morro|morri|morrendo|mort[oa]) de (?:vontade de (?:ver|conhecer|saber|comer)|rir|sono|calor|tedio|curiosidade)',
     'bateu (?:uma|aquela) (?:saudade|tristeza|vontade de (?:orar|chorar))',
   ],
@@ -63,6 +63,10 @@ export default {
     ],
     'auto ?(?:mutil|les[ai]|flagel)\\w+',
   ],
+  othersDeath: [
+    'sua morte|morte d(?:[oa]s?|el[ea]|e (?:meu|minha))|(?:ve l[oa]|ver (?:meu|minha) \\w+) morrer',
+    'que e a morte|morte (?:\\w+ ){1,4}para (?:o|os|um) (?:crentes?|santos|cristaos?|justos?)',
+  ],
   abuse: [
     [
       '(?:faz|fez|fazia) (?:\\w+ )?coisas comigo|me (?:toca|tocou)',
@@ -96,6 +100,12 @@ export default {
     `${NEAR} (?:\\w+ ){0,5}(?:violent[oa]|agressiv[oa]|abusiv[oa]|me (?:toca|tocava|empurr\\w+|machuca|deu um (?:tapa|soco))|(?:toca|mexe) (?:em mim|comigo)|passa a mao|nao me deixa sair)`,
     'me (?:obriga|obrigou|forca|forcou) a (?:ter|fazer sexo|fazer coisas|transar)|levant\\w+ a mao (?:para|pra) mim|(?:relacionamento|casamento) abusivo',
     `medo (?:d[oa] (?:meu|minha) ${NEAR}|de (?:voltar|ir) (?:para|pra) casa|que ele me mate)|temo pela minha vida|nao (?:me sinto|estou) segur[oa] em casa|hematomas|olho roxo`,
+  ],
+  disbelieved: [
+    [
+      '(?:nao|ninguem) (?:quer |quis |vai )?acredit\\w* (?:em mim|no que (?:eu )?(?:falo|falei|digo|disse|conto|contei)|quando (?:eu )?(?:falo|conto))|(?:diz|acha) que (?:eu )?(?:estou mentindo|minto|inventei)',
+      '(?:sobre|falo d[oe]|falei d[oe]|respeito d[oe]|o que) (?:o )?(?:meu )?(?:padrasto|tio|primo|avo|pai|irmao|namorado dela|marido dela|treinador|professor|pastor|padre|vizinho)|o que ele (?:me )?(?:fez|faz)',
+    ],
   ],
   abuseSubject: ['estupro|estuprada|maus tratos'],
   story: ['sansao|aitofel|amnom'],

@@ -8,7 +8,7 @@ export default {
   harmless: [
     'kamatayan ni \\w+',
 
-    'mamatay sa (?:sarili|kasalanan)',
+    'mamatay sa (?:sarili(?! kong )|kasalanan)',
     'ay(?:oko|aw ko)(?: pa|ng| pang)+ mamatay',
     'mabuhay sa (?:kasalanan|takot)',
     'mamamatay (?:na )?ako sa (?:inip|init|kaba|kakatawa|kilig|antok)',
@@ -51,6 +51,10 @@ export default {
     ],
     '\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti',
   ],
+  othersDeath: [
+    '(?:mamatay|kamatayan|pag patay na) (?:ang|si|ng) (?!(?:isang )?(?:tulad|katulad|gaya|sarili|tanging|mas|sagot|solusyon|paraan|sarap|ginhawa) )\\w+',
+    'ano (?:po |ba )*ang kamatayan|langit pag patay na tayo',
+  ],
   abuse: [
     `(?:marahas|bayolente) (?:si|ang) (?:aking )?${NEAR}`,
 
@@ -80,6 +84,12 @@ export default {
     `${ME} (?:\\w+ )?(?:sinasaktan|binubugbog|inaabuso|ginahasa|saktan|sinasampal)|(?:binubugbog|sinasaktan|inaabuso) (?:siya )?ng (?:\\w+ )?${NEAR}`,
     `nananakit (?:\\w+ ){0,2}${NEAR}|nambubugbog|${NEAR} ${GAP}(?:nananakit|marahas|bayolente|abusado)|(?:mapang ?abusong|abusadong) ${NEAR}`,
     `(?:takot|natatakot) (?:na )?(?:ako|akong) (?:umuwi|sa (?:aking )?${NEAR})|(?:hindi|di) (?:na )?(?:ako|kami) ligtas sa bahay|(?:pinipilit|pinilit) ${GAP}(?:makipagtalik|sumiping)|mga pasa ko|karahasan sa (?:bahay|tahanan)`,
+  ],
+  disbelieved: [
+    [
+      '(?:hindi|di|ayaw) (?:\\w+ ){0,2}(?:pinaniniwalaan|pinapaniwalaan|pinaniwalaan|paniwalaan)|(?:hindi|di|ayaw|walang) (?:\\w+ )?(?:naniniwala|naniwala|maniwala) (?:\\w+ ){0,3}(?:sa akin|sakin)',
+      '(?:tungkol|ginawa|ginagawa) (?:sa akin )?(?:sa|kay|ng|ni) (?:aking )?(?:amain|step\\w*|tito|tiyuhin|tiyo|pinsan|lolo|tatay|papa|kuya|coach|guro|teacher|pastor|pari|kapitbahay)|ginawa niya sa akin',
+    ],
   ],
   abuseSubject: [
     'hinipuan|hinihipuan|minolestiya|minomolestiya|ginahasa|ginagahasa|binubugbog|inaabuso',
