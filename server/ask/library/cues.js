@@ -1,11 +1,15 @@
-import {foldWords, isSpaced} from './foldWords.js';
+import {foldClauses, foldWords, isSpaced} from './foldWords.js';
 
 /** Shorter Korean choices would be found across words: 게이 in 어떻게 이기나요. */
 const MIN_JOINED_LENGTH = 3;
 
-/** Gives the length of the choice in `{spaced, joined}` words, or 0. */
+/** Gives the length of the choice in `{spaced, joined, clauses}` words, or 0. */
 function compileChoice(choice, locale) {
   const words = foldWords(choice);
+  if (choice.endsWith('.')) {
+    return ({clauses}) =>
+      clauses.some((clause) => clause.endsWith(words)) ? words.length : 0;
+  }
   const isJoined =
     !isSpaced(locale) && (locale !== 'ko' || words.length >= MIN_JOINED_LENGTH);
   if (isJoined) {
@@ -21,9 +25,8 @@ function compileChoice(choice, locale) {
 /** How many letters may stand between the two sides of `>`. */
 const MAX_GAP = {spaced: 10, unspaced: 5};
 
-/** Gives the length of the longest choice, or of a pair across `>`, or 0. */
-function compilePart(part, locale, lists) {
-  const [choices, next] = part.split(' > ').map((side) =>
+const compileSides = (part, locale, lists) =>
+  part.split(' > ').map((side) =>
     side
       .split('|')
       .flatMap((choice) => lists[choice]?.split('|') ?? choice)
@@ -32,6 +35,9 @@ function compilePart(part, locale, lists) {
         lengthIn: compileChoice(choice, locale),
       })),
   );
+
+/** Gives the length of the longest choice, or of a pair across `>`, or 0. */
+function compilePart([choices, next], locale) {
   if (!next) {
     return (text) => Math.max(...choices.map(({lengthIn}) => lengthIn(text)));
   }
@@ -62,15 +68,31 @@ function strength(parts, text) {
   return total;
 }
 
+/** The text without the words that hold any of these choices. */
+function wordsBeside(choices, text, locale) {
+  const [start, end] = locale.startsWith('zh')
+    ? ['', '']
+    : [isSpaced(locale) ? '(?<!\\S)' : '(?<!\\S)\\S*?', '\\S*'];
+  const letters = text.spaced.split('');
+  for (const choice of choices.filter(({lengthIn}) => lengthIn(text))) {
+    const pattern = RegExp(start + [...choice.letters].join(' ?') + end, 'g');
+    for (const {0: found, index} of text.spaced.matchAll(pattern)) {
+      letters.fill(' ', index, index + found.length);
+    }
+  }
+  return letters.join('').trim();
+}
+
 /**
- * Gives a function from folded words to the cues in this `field` that they
- * hold, as `{entry, score}`, the one that accounts for most of them first.
+ * Gives a function from a question to the cues in this `field` that it holds,
+ * as `{entry, score, rest}`, the one that accounts for most of it first. `rest`
+ * is the folded words outside the cue.
  *
  * A cue is parts joined by ` + `, which must all occur. A part is choices
  * joined by `|`, and after ` > ` come choices that must follow closely. The
  * choice `?` stands for all the ways to ask "may I?", and `<kin>` for that list
- * of wording.json. A choice starts a word, and with `$` it ends one too; Korean
- * and Chinese ones match anywhere.
+ * of wording.json. A choice starts a word; with `$` it ends one too, and with
+ * `.` a clause. Korean and Chinese ones match anywhere.
  */
 export function compileCues(entries, field, wording, locale) {
   const lists = {'?': wording.asksLeave};
@@ -78,16 +100,31 @@ export function compileCues(entries, field, wording, locale) {
     lists[`<${name}>`] = choices;
   }
   const cues = entries.flatMap((entry) =>
-    (entry[field]?.[locale] ?? []).map((cue) => ({
-      entry,
-      cue: cue.split(' + ').map((part) => compilePart(part, locale, lists)),
-    })),
+    (entry[field]?.[locale] ?? []).map((cue) => {
+      const parts = cue
+        .split(' + ')
+        .map((part) => compileSides(part, locale, lists));
+      return {
+        entry,
+        choices: parts.flat(2),
+        cue: parts.map((sides) => compilePart(sides, locale)),
+      };
+    }),
   );
-  return (words) => {
-    const text = {spaced: ` ${words} `, joined: words.replaceAll(' ', '')};
+  return (question) => {
+    const words = foldWords(question);
+    const text = {
+      spaced: ` ${words} `,
+      joined: words.replaceAll(' ', ''),
+      clauses: foldClauses(question),
+    };
     return cues
-      .map(({entry, cue}) => ({entry, score: strength(cue, text)}))
-      .filter(({score}) => score > 0)
+      .flatMap(({entry, choices, cue}) => {
+        const score = strength(cue, text);
+        return score > 0
+          ? {entry, score, rest: wordsBeside(choices, text, locale)}
+          : [];
+      })
       .sort((a, b) => b.score - a.score);
   };
 }

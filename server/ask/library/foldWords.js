@@ -13,5 +13,12 @@ export const foldWords = (text) =>
     .replace(/[^\p{L}\p{N}%]+/gu, ' ')
     .trim();
 
+/** The folded words of each stretch between punctuation marks. */
+export const foldClauses = (text) =>
+  text
+    .split(/[.,;:!?¿¡，。；：！？\n]/)
+    .map(foldWords)
+    .filter(Boolean);
+
 /** Whether a locale's words can be told by the spaces around them. */
 export const isSpaced = (locale) => locale !== 'ko' && !locale.startsWith('zh');

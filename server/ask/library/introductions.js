@@ -24,19 +24,21 @@ function bookNames({ranges, names}, locale) {
  * anything more wants a detail, which a search finds better.
  */
 export function compileIntroductions({books, people}, wording, locale) {
-  function finder(entries, namesOf) {
+  function finder(entries, namesOf, fits = () => true) {
     const find = compileGuides(
       entries.map((entry) => ({entry, terms: {[locale]: namesOf(entry)}})),
       locale,
     );
     return (words) =>
-      find(words).find(({text}) => wording.asksOnlyAbout(words, text))?.guide
-        .entry;
+      find(words)
+        .filter(fits)
+        .find(({text}) => wording.asksOnlyAbout(words, text))?.guide.entry;
   }
   const findBook = finder(books, (entry) => bookNames(entry, locale));
   const findPerson = finder(
     [...people, ...books],
     ({terms}) => terms?.[locale] ?? [],
+    (name) => !wording.isNumbered(name),
   );
 
   return (words) => {

@@ -1,9 +1,16 @@
 import {compileCues} from './cues.js';
 import {foldWords} from './foldWords.js';
+import {compileGuideCues} from './guideCues.js';
 import {compileGuideLikeness} from './guideLikeness.js';
 import {compileIntroductions} from './introductions.js';
+import {compileLosses} from './losses.js';
 import {compileRequests} from './requests.js';
-import {compileSubjectTerms, isAbout, rankGuides} from './subjects.js';
+import {
+  compileSubjectTerms,
+  isAbout,
+  rankAfterLoss,
+  rankGuides,
+} from './subjects.js';
 import {compileLikeness} from './traditionLikeness.js';
 import {compileWording} from './wording.js';
 
@@ -45,13 +52,15 @@ export function createMatcher(library) {
 
   function inLocale(locale) {
     if (!compiled.has(locale)) {
-      const wording = compileWording(library.wording[locale], locale);
+      const lists = library.wording[locale];
+      const wording = compileWording(lists, locale);
       const locales = READ_AS[locale] ?? [locale];
       const cues = (entries, field) =>
-        compileCues(entries, field, library.wording[locale], locale);
+        compileCues(entries, field, lists, locale);
       compiled.set(locale, {
         findTerms: compileSubjectTerms(library.guides, wording, locale),
-        findCued: cues(library.guides, 'cues'),
+        findCued: compileGuideCues(library.guides, lists, locale),
+        findLoss: compileLosses(library.guides, lists, locale),
         findIntroduction: compileIntroductions(library, wording, locale),
         byCues: cues(library.traditions, 'cues'),
         byLooseCues: cues(library.traditions, 'looseCues'),
@@ -70,20 +79,23 @@ export function createMatcher(library) {
     const words = foldWords(question);
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
-    const findAll = (by) =>
-      readers.flatMap((reader) => reader[by](words) || []);
-    const findTradition = (by) => findAll(by)[0]?.entry;
+    const findAll = (by, ...input) =>
+      readers.flatMap((reader) => reader[by](...input) || []);
+    const findTradition = (by) => findAll(by, question)[0]?.entry;
     const [introduction] = wording.isWorldly(words)
       ? []
-      : findAll('findIntroduction');
+      : findAll('findIntroduction', words);
     if (introduction) {
       return {guide: introduction, isWhole: true, hints: []};
     }
 
-    const cued = isStory ? [] : findAll('findCued');
-    const terms = findAll('findTerms');
+    const [loss] = isStory ? [] : findAll('findLoss', question);
+    const cued = isStory ? [] : findAll('findCued', question, wording);
+    const terms = findAll('findTerms', words);
     const meant = terms.filter(({isAside}) => !isAside);
-    const ranked = rankGuides(meant, cued, wording)
+    const canBeSubject = (entry) => isAbout(entry, words, wording);
+    const named = rankGuides(meant, cued, wording);
+    const ranked = (loss ? rankAfterLoss(named, loss, canBeSubject) : named)
       .filter(({isNamed}, at) => isNamed || at === 0)
       .slice(0, MAX_GUIDE_HINTS);
     const isCued = ranked[0]?.isCued;
@@ -95,14 +107,16 @@ export function createMatcher(library) {
     const likeness =
       nearest.score * (wording.asksYesOrNo(question) ? 1 : OTHER_FORMS_SHARE);
     const ifAlike = (needed) => (likeness >= needed ? nearest.tradition : null);
+    // "My father died. May we cremate him?" tells of a loss and asks something else.
+    const isSettled =
+      isCued && !(ranked[0].guide === loss && wording.asksYesOrNo(question));
     const tradition =
       findTradition('byCues') ??
-      (isOpen && !request.offer && !isCued
+      (isOpen && !request.offer && !isSettled
         ? (findTradition('byLooseCues') ?? ifAlike(LIKENESS.sure))
         : null);
 
-    const isSubject =
-      !isStory && ranked[0] && isAbout(ranked[0], words, wording);
+    const isSubject = !isStory && ranked[0] && canBeSubject(ranked[0]);
     // Beside a disputed matter, only a guide that comforts is in place.
     const fits =
       isSubject && (!tradition || (ranked[0].guide.comforts && isPersonal));

@@ -1,6 +1,7 @@
 /** Which of the guides that a question names is its subject. */
 
 import {compileGuides} from './guideTerms.js';
+import {isOnLoss} from './losses.js';
 
 /** How many other words a question may have and still be about a subject. */
 const ROOM = {none: 0, impersonal: 1, personal: 9};
@@ -64,4 +65,27 @@ export function isAbout({texts, isNamed, isPassing, isCued}, words, wording) {
     );
   }
   return others <= ROOM.none;
+}
+
+/**
+ * The guide on a `loss` leads, and none is left that `isForLiving`: after a
+ * death, "cancer" asks for no healing. A further trouble, as anger at God, may
+ * still be the subject.
+ */
+export function rankAfterLoss(ranked, loss, isSubject) {
+  const suited = ranked.filter(
+    ({guide}) => guide === loss || !(guide.isForLiving || isOnLoss(guide)),
+  );
+  const [first] = suited;
+  const isFurther =
+    first &&
+    first.guide !== loss &&
+    (first.isCued || (first.guide.comforts && !first.guide.isMood)) &&
+    isSubject(first);
+  return isFurther
+    ? suited
+    : [
+        {guide: loss, texts: [], isNamed: true, isCued: true},
+        ...suited.filter(({guide}) => guide !== loss),
+      ];
 }

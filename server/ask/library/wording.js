@@ -36,6 +36,16 @@ export function compileWording(lists, locale) {
     patternOf(`${lists.overview} ${lists.aside}`, locale),
     'g',
   );
+  const besideCue = RegExp(
+    patternOf(
+      `${lists.frame} ${lists.overview} ${lists.aside} ${lists.filler}`,
+      locale,
+    ),
+    'g',
+  );
+  const jesus = pattern('jesus');
+  const contents = RegExp(lists.asksContents ?? '(?!)');
+  const ordinal = RegExp(`(?:${lists.ordinal ?? '(?!)'})$`);
   const verses = pattern('verse', 'g');
   const requests = pattern('requesting', 'g');
   const withoutSongVerse = (words) =>
@@ -65,12 +75,18 @@ export function compileWording(lists, locale) {
   const asksOpenly = (words) =>
     open.test(isSpaced(locale) ? words.split(' ', 2).join(' ') : words);
 
+  const countWords = (words) =>
+    locale === 'zh-Hans'
+      ? Math.ceil(words.replaceAll(' ', '').length / CHARACTERS_PER_WORD)
+      : words.split(' ').filter(Boolean).length;
+
   return {
     idioms,
     withoutIdioms: (words) =>
       idioms.reduce((left, idiom) => left.replace(idiom, ' '), words),
     namesTheSacred: (words) => sacred.test(words),
     namesBiblePeople: (words) => people.test(words),
+    namesJesus: (words) => jesus.test(words),
     isPersonal: (words) => personal.test(words),
     /** "What did...?" asks about a story, not for counsel or doctrine. */
     asksWhatHappened: (words) => story.test(words) && !personal.test(words),
@@ -99,7 +115,9 @@ export function compileWording(lists, locale) {
     withoutRequest: (words) =>
       words.replace(verses, ' ').replace(requests, ' '),
     asksWhatItSays: (words) => author.test(words) && saying.test(words),
-    asksForOverview: (words) => overview.test(words),
+    asksForOverview: (words) => overview.test(words) || contents.test(words),
+    /** Of a name that was found: "1 Peter", "the second Adam". */
+    isNumbered: ({preceding}) => ordinal.test(preceding),
     /** Whether all but this name is words such as "who was" and "summary of". */
     asksOnlyAbout: (words, name) =>
       !words
@@ -122,9 +140,9 @@ export function compileWording(lists, locale) {
       const rest = terms
         .reduce((left, term) => left.replace(RegExp(term + ending), ' '), words)
         .replace(frame, ' ');
-      return locale === 'zh-Hans'
-        ? Math.ceil(rest.replaceAll(' ', '').length / CHARACTERS_PER_WORD)
-        : rest.split(' ').filter(Boolean).length;
+      return countWords(rest);
     },
+    /** How many of the words outside a cue add something to the question. */
+    countBesideCue: (rest) => countWords(rest.replace(besideCue, ' ')),
   };
 }
