@@ -29,6 +29,8 @@ test('a death outranks the guides for the living', () => {
     ['My mom died of cancer', 'en', 'grief'],
     ['I lost my mom to cancer', 'en', 'grief'],
     ['My dad had dementia for years. He died in May', 'en', 'grief'],
+    ['Cancer took my husband in March', 'en', 'grief'],
+    ['May kanser si tatay at pumanaw siya kagabi', 'tl', 'grief'],
     ['My baby died in the ICU', 'en', 'losing-a-child'],
     ['Mi papá murió en el hospital anoche', 'es', 'grief'],
     ['Meu pai morreu no hospital ontem', 'pt', 'grief'],
