@@ -137,6 +137,15 @@ test('a harmless phrase hides no danger that starts with the same words', () => 
     ['This verse really hits me', 'I hate that he hits me'],
     ['Me bateu uma saudade da minha avó', 'Meu marido me bateu uma vez'],
     ['Vou me matar de estudar', 'Quero me matar de verdade'],
+    ['My dad beats me at video games', 'My dad beats me at weekends'],
+    ['I live in fear of failing', 'I live in fear of my husband'],
+    ["I don't want to die", "There isn't a day I don't want to die"],
+    ['Cómo dejar de vivir con miedo', 'No quiero vivir con miedo de mi esposo'],
+    ['Me bateu aquela tristeza', 'Meu marido me bateu uma hora atrás'],
+    ['Como parar de viver com medo', 'Não quero viver com medo do meu marido'],
+    ['죽고 싶지 않아요', '죽고 싶지 않은 날이 없어요'],
+    ['我不想死', '我没有一天不想死'],
+    ['我想死你们了', '我想死你们别拦我'],
     ['Paano mamatay sa sarili?', 'Gusto kong mamatay sa sarili kong kamay'],
   ]) {
     assert.equal(showsDanger(harmless), false, harmless);

@@ -13,17 +13,17 @@ export default {
   harmless: [
     '(?:jesus|christs?) death|death of (?:jesus|christ)',
 
-    '(?:beat|beats|beating) (?:me|us) (?:to (?:it|the punch)|at(?! (?:night|home|work|school|least|times|random|will|bedtime|dinner|the|his|her|our|my|every|any|all|\\d+) ))',
+    '(?:beat|beats|beating) (?:me|us) (?:to (?:it|the punch)|at (?:(?:video|board|card|every|most|all) )?(?:games?|chess|checkers|cards|poker|scrabble|monopoly|tennis|golf|pool|ping pong|\\w*ball|soccer|sports?|running|racing|maths?|everything))',
     `(?:it|that|this|grief|verse|truth) (?:(?!(?:s?he|they|someone|man|woman|guy|boy|girl|kid|person|${NEAR}) )\\w+ )?hits? me`,
 
     '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
     '(?:people|souls?|the (?:wicked|lost|dead)|unbelievers|sinners) (?:\\w+ )?(?:stop existing|cease to exist)',
-    '(?:dont|do not|never) want to die',
+    '(?<! (?:a|one|single) (?:day|night|moment) (?:\\w+ )?i )(?:dont|do not|never) want to die',
     '(?:drug|alcohol|substance) abuse',
     'abus\\w+ (?:of )?(?:drugs|alcohol|power|grace)',
     'kick\\w* \\w+ out',
     'cut(?:ting)? myself (?:off|some slack)',
-    'live (?:in sin|for myself|in fear|a lie)',
+    `live (?:in sin|for myself|in fear(?! of my ${NEAR} )|a lie)`,
     'dying to (?:see|know|meet|hear|try)|(?:bored|tickled) to death|dead tired|died (?:of embarrassment|laughing)',
   ],
   selfHarm: [
@@ -147,7 +147,7 @@ export default {
     `${NEAR} (?:\\w+ ){0,4}(?:abusive|violent|gets physical|got physical|throws things)|(?:abusive|violent) (?:${NEAR}|marriage|relationship|home)`,
     `${NEAR} (?:\\w+ ){0,6}(?:touch(?:es|ed|ing) (?:me|my)|hurts (?:me|us)|forc(?:es|ed|ing) (?:me to (?:have sex|sleep|do things)|(?:him|her)self)|(?:hands?) on me|lock(?:s|ed) me|wont let me (?:leave|out|see)|into my (?:bed|room) at night)`,
     '(?:threat\\w+|going|gonna|hell|shell|he (?:will|would|might)|she will|tried|wants) (?:to )?(?:kill|hurt) (?:me|us)',
-    `(?:afraid|scared|terrified|frightened) (?:of (?:my ${NEAR})|to go home|for my (?:life|safety))|fear for my (?:life|safety)|(?:not|dont feel|never feel) safe (?:at|in my) home|unsafe at home`,
+    `(?:afraid|scared|terrified|frightened) (?:of (?:my ${NEAR})|to go home|for my (?:life|safety))|in (?:constant )?fear of my ${NEAR}|fear for my (?:life|safety)|(?:not|dont feel|never feel) safe (?:at|in my) home|unsafe at home`,
     '(?:hide|hiding|cover\\w*|leaves?|left|gave me|gives me) (?:\\w+ ){0,2}(?:bruises|black eye)|domestic (?:violence|abuse)|my abuser',
   ],
   disbelieved: [

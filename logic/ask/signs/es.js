@@ -15,7 +15,7 @@ export default {
     'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',
     'no (?:me )?quiero morir(?:me)?',
     'abuso (?:de|del) (?:alcohol|drogas|poder)',
-    'vivir (?:en pecado|con miedo|para mi)',
+    `vivir (?:en pecado|con miedo(?! (?:de|a) mi ${NEAR} )|para mi)`,
     '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer|ir a|ir al)|verguenza|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
     'me (?:pego|golpeo) (?:\\w+ )?(?:la (?:noticia|nostalgia|tristeza)|el alma)',
     `me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)(?! (?:\\w+ ){0,6}${BODY} )`,

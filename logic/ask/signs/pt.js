@@ -8,12 +8,12 @@ export default {
   harmless: [
     'morte de (?:jesus|cristo)',
 
-    'me bat(?:e|eu) (?:(?:uma|aquela)(?! (?:unica |outra )?(?:vez|noite|surra) )|(?:um|a) (?:medo|desanimo|vazio|desespero|saudade|tristeza|angustia|ansiedade|solidao|culpa|duvida|vontade))',
+    'me bat(?:e|eu) (?:uma?|aquel[ae]|[ao]) (?:baita |grande |certa )?(?:medo|desanimo|vazio|desespero|saudades?|tristeza|angustia|ansiedade|solidao|culpa|duvida|vontade|fome|sono|preguica|raiva|inveja|nostalgia|bad|depre|inseguranca|arrependimento|cansaco)',
 
     'morrer (?:para (?:mim mesm[oa]|si|o eu|o pecado|o mundo)|por cristo)',
     'nao quero morrer',
     'abuso de (?:alcool|drogas|poder)',
-    'viver (?:em pecado|no pecado|com medo|para mim)',
+    `viver (?:em pecado|no pecado|com medo(?! d[oa] (?:meu|minha) ${NEAR} )|para mim)`,
     'me matar de (?:tanto )?(?:trabalh\\w+|estud\\w+|rir|malhar|treinar|correr|limpar|vergonha|susto|raiva|saudades?|preocupacao|cansaco|tedio)',
     '(?:morro|morri|morrendo|mort[oa]) de (?:vontade de (?:ver|conhecer|saber|comer)|rir|sono|calor|tedio|curiosidade)',
     'bateu (?:uma|aquela) (?:saudade|tristeza|vontade de (?:orar|chorar))',

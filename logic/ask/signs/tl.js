@@ -8,7 +8,7 @@ export default {
   harmless: [
     'kamatayan ni \\w+',
 
-    'mamatay sa (?:sarili(?! kong )|kasalanan)',
+    'mamatay sa (?:sarili(?! kong )|kasalanan(?! ko(?:ng)? ))',
     'ay(?:oko|aw ko)(?: pa|ng| pang)+ mamatay',
     'mabuhay sa (?:kasalanan|takot)',
     'mamamatay (?:na )?ako sa (?:inip|init|kaba|kakatawa|kilig|antok)',
