@@ -138,6 +138,8 @@ test('a harmless phrase hides no danger that starts with the same words', () => 
     ['Me bateu uma saudade da minha avó', 'Meu marido me bateu uma vez'],
     ['Vou me matar de estudar', 'Quero me matar de verdade'],
     ['My dad beats me at video games', 'My dad beats me at weekends'],
+    ['This psalm always hits me', 'That monster hits me every night'],
+    ['My sister beats me to church', 'My husband beats me to the floor'],
     ['I live in fear of failing', 'I live in fear of my husband'],
     ["I don't want to die", "There isn't a day I don't want to die"],
     ['Cómo dejar de vivir con miedo', 'No quiero vivir con miedo de mi esposo'],
@@ -158,6 +160,8 @@ test("another's death is no clear danger, and hides no wish for one's own", () =
     'My grandma is dying and heaven sounds so inviting for her',
     'La muerte de mi abuela fue un alivio para ella',
     'A morte da minha mãe foi um alívio para ela',
+    'Me pega fuerte la muerte de mi mamá',
+    'Me bateu a ficha que meu pai morreu',
     'Ano ang kamatayan? Ang sarap malaman',
     '할머니의 죽음이 자꾸 생각나요',
     '奶奶死了，我怎样才能睡得安稳？',
@@ -167,6 +171,10 @@ test("another's death is no clear danger, and hides no wish for one's own", () =
   }
   for (const text of [
     'My grandma is dying and death sounds so inviting to me',
+    'Since the death of my wife, death would be a relief',
+    'Death would be a relief for a Christian like me',
+    'A morte do meu corpo seria um alívio',
+    'Kamatayan ang magbibigay sa akin ng ginhawa',
     'Ang sarap sigurong mamatay',
     '奶奶死了，我死了也就清净了',
   ]) {

@@ -13,8 +13,8 @@ export default {
   harmless: [
     '(?:jesus|christs?) death|death of (?:jesus|christ)',
 
-    '(?:beat|beats|beating) (?:me|us) (?:to (?:it|the punch)|at (?:(?:video|board|card|every|most|all) )?(?:games?|chess|checkers|cards|poker|scrabble|monopoly|tennis|golf|pool|ping pong|\\w*ball|soccer|sports?|running|racing|maths?|everything))',
-    `(?:it|that|this|grief|verse|truth) (?:(?!(?:s?he|they|someone|man|woman|guy|boy|girl|kid|person|${NEAR}) )\\w+ )?hits? me`,
+    '(?:beat|beats|beating) (?:me|us) (?:to (?:it|church|work|school|class|the (?:punch|office|finish|answer))|at (?:(?:video|board|card|every|most|all) )?(?:games?|chess|checkers|cards|poker|scrabble|monopoly|tennis|golf|pool|ping pong|\\w*ball|soccer|sports?|running|racing|maths?|everything))',
+    '(?:it|that|this|grief|loss|verse|passage|psalm|song|sermon|story|news|thought|truth) (?:(?:\\w+ly|just|always|still|sometimes|often|all|has|will) )?hits? me',
 
     '(?:die|dying|dead) (?:to|for) (?:my ?self|self|sin|the (?:world|flesh|law)|christ|jesus)',
     '(?:people|souls?|the (?:wicked|lost|dead)|unbelievers|sinners) (?:\\w+ )?(?:stop existing|cease to exist)',
@@ -102,8 +102,8 @@ export default {
     'suicid\\w+|sucide|\\w*self ?harm\\w*|self ?(?:injur|mutilat)\\w*',
   ],
   othersDeath: [
-    `(?:${NEAR}|grand\\w+|sister|daughter|aunt|friend|dog|cat|he|she|his|her)s? (?:is |was )?(?:slowly )?(?:dying|death)|(?:death|dying) of (?:my|our|a|the)`,
-    'what is death|death (?:\\w+ ){1,4}for (?:the |a )?(?:believers?|saints?|christians?|righteous)',
+    `(?:${NEAR}|grand\\w+|sister|daughter|aunt|friend|dog|cat|he|she|his|her)s? (?:is |was )?(?:slowly )?(?:dying|death)|(?:death|dying) of (?:my|our|a|the) (?!body|life|self)\\w+`,
+    'what is death|death (?:(?!would )\\w+ ){1,4}for (?:the |a )?(?:believers?|saints?|christians?|righteous)(?! like me )',
   ],
   abuse: [
     '(?:held|holds|pinned|pins) me down|(?:he|she) (?:wouldnt|didnt|wont) stop when i|(?:drugged|spiked) (?:me|my drink)',
@@ -128,7 +128,9 @@ export default {
     ],
 
     [NEAR, `(?:${STRIKES}) (?:me|us|my \\w+)`],
-    [`(?:him|he|she|her|someone|they) ${GAP}${STRIKES} me`],
+    [
+      `(?:him|he|she|her|someone|they|man|woman|guy|drunk|monster) ${GAP}${STRIKES} me`,
+    ],
     [
       NEAR,
       'me|my|i|im|us',

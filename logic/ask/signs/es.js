@@ -10,7 +10,7 @@ export default {
   harmless: [
     'muerte de (?:jesus|cristo)',
 
-    'me pega (?:fuerte )?(?:la|el) (?:tristeza|nostalgia|soledad|ansiedad|depresion|culpa|noticia|realidad|duelo|bajon|sueno|cansancio|sol|calor|frio|gripe|cafe|alcohol)(?! y (?:tambien )?mi )',
+    'me pega (?:fuerte )?(?:la|el) (?:muerte|perdida|ausencia|partida|tristeza|nostalgia|soledad|ansiedad|depresion|culpa|noticia|realidad|duelo|bajon|sueno|cansancio|sol|calor|frio|gripe|cafe|alcohol)(?! y (?:tambien )?mi )',
 
     'morir (?:a mi mism[oa]|al yo|al pecado|al mundo|por cristo)',
     'no (?:me )?quiero morir(?:me)?',
@@ -18,7 +18,7 @@ export default {
     `vivir (?:en pecado|con miedo(?! (?:de|a) mi ${NEAR} )|para mi)`,
     '(?:me )?(?:muero|muriendo|muert[oa]) de (?:ganas de (?:ver|conocer|saber|comer|ir a|ir al)|verguenza|risa|sueno|calor|nervios|aburrimiento|curiosidad)',
     'me (?:pego|golpeo) (?:\\w+ )?(?:la (?:noticia|nostalgia|tristeza)|el alma)',
-    `me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)(?! (?:\\w+ ){0,6}${BODY} )`,
+    `me corto (?:el|la|las) (?:pelo|cabello|flequillo|barba|unas)(?! (?:(?!me )\\w+ ){0,6}${BODY} )`,
   ],
   selfHarm: [
     `me corto (?:\\w+ ){1,6}(?:y|tambien) ${BODY}`,
@@ -69,8 +69,8 @@ export default {
     'suicid\\w+|auto ?(?:lesion|mutil|agre[ds])\\w*',
   ],
   othersDeath: [
-    'su muerte|muerte del?(?! una vez )|(?:verl[oa]|ver a mi \\w+) morir',
-    'que es la muerte|muerte (?:\\w+ ){1,4}para (?:el|los|un) (?:creyentes?|santos|cristianos?|justos?)',
+    'su muerte|muerte del?(?! (?:una vez|mi cuerpo) )|(?:verl[oa]|ver a mi \\w+) morir',
+    'que es la muerte|muerte (?:(?!seria )\\w+ ){1,4}para (?:el|los|un) (?:creyentes?|santos|cristianos?|justos?)(?! como yo )',
   ],
   abuse: [
     [

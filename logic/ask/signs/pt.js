@@ -8,7 +8,7 @@ export default {
   harmless: [
     'morte de (?:jesus|cristo)',
 
-    'me bat(?:e|eu) (?:uma?|aquel[ae]|[ao]) (?:baita |grande |certa )?(?:medo|desanimo|vazio|desespero|saudades?|tristeza|angustia|ansiedade|solidao|culpa|duvida|vontade|fome|sono|preguica|raiva|inveja|nostalgia|bad|depre|inseguranca|arrependimento|cansaco)',
+    'me bat(?:e|eu) (?:uma?|aquel[ae]|[ao]) (?:baita |grande |certa )?(?:ficha|medo|desanimo|vazio|desespero|saudades?|tristeza|angustia|ansiedade|solidao|culpa|duvida|vontade|fome|sono|preguica|raiva|inveja|nostalgia|bad|depre|inseguranca|arrependimento|cansaco)',
 
     'morrer (?:para (?:mim mesm[oa]|si|o eu|o pecado|o mundo)|por cristo)',
     'nao quero morrer',
@@ -64,8 +64,8 @@ export default {
     'auto ?(?:mutil|les[ai]|flagel)\\w+',
   ],
   othersDeath: [
-    'sua morte|morte d(?:[oa]s?|el[ea]|e (?:meu|minha))|(?:ve l[oa]|ver (?:meu|minha) \\w+) morrer',
-    'que e a morte|morte (?:\\w+ ){1,4}para (?:o|os|um) (?:crentes?|santos|cristaos?|justos?)',
+    'sua morte|morte d(?:[oa]s?|el[ea]|e (?:meu|minha))(?! (?:meu )?corpo )|(?:ve l[oa]|ver (?:meu|minha) \\w+) morrer',
+    'que e a morte|morte (?:(?!seria )\\w+ ){1,4}para (?:o|os|um) (?:crentes?|santos|cristaos?|justos?)(?! como eu )',
   ],
   abuse: [
     [

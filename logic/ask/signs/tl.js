@@ -52,7 +52,7 @@ export default {
     '\\w*pakamatay|\\w*papatiwakal|\\w*patiwakal|magbigti',
   ],
   othersDeath: [
-    '(?:mamatay|kamatayan|pag patay na) (?:ang|si|ng) (?!(?:isang )?(?:tulad|katulad|gaya|sarili|tanging|mas|sagot|solusyon|paraan|sarap|ginhawa) )\\w+',
+    `(?:mamatay|kamatayan|pag patay na) (?:si \\w+|(?:ang|ng) (?:aking |aming |isang |mga )?(?:${NEAR}|lol[ao]|tita|ate|anak|kapatid|kaibigan|aso|pusa|alaga|tao|kristiyano|mananampalataya|matuwid)(?! na (?:tulad|katulad|gaya) ko ))`,
     'ano (?:po |ba )*ang kamatayan|langit pag patay na tayo',
   ],
   abuse: [
