@@ -174,7 +174,8 @@ test('an account that is made again can take what the device holds', async (t) =
 
 test('an account that is made again can start empty', async (t) => {
   const {phone, remade} = await signInToRemade(t);
-  await phone.press('Erase them');
+  await phone.press('Erase them from this device');
+  await phone.press('Delete');
   await phone.sees('Nothing here yet');
   const stored = await phone.page.evaluate(() => JSON.stringify(localStorage));
   assert.doesNotMatch(stored, /Half a thought/);

@@ -6,12 +6,11 @@ import ActionButton from '../../components/buttons/ActionButton';
 import useStrings from '../../components/hooks/useStrings';
 import Headline from '../../components/layout/Headline';
 import SurfaceCard from '../../components/layout/SurfaceCard';
+import ConfirmPopup from '../../components/popups/ConfirmPopup';
 import ErrorNotice from '../../components/states/ErrorNotice';
 import {openRemadeAccount} from '../../data/store/session';
 
 const partId = 'remadeAccount';
-
-const CHOICES = {keep: 'filled', erase: 'danger'};
 
 /**
  * Only the reader knows whether the earlier account was deleted on purpose, or
@@ -22,8 +21,10 @@ export default function RemadeAccountChoice(props) {
   const dispatch = useDispatch();
   const {t} = useStrings();
   const [{chosen, error}, setAttempt] = useState({});
+  const [isConfirming, setIsConfirming] = useState(false);
 
   async function choose(choice) {
+    setIsConfirming(false);
     setAttempt({chosen: choice});
     try {
       await dispatch(openRemadeAccount(session, choice === 'keep'));
@@ -38,16 +39,26 @@ export default function RemadeAccountChoice(props) {
       <Headline variant="titleMedium">{t(`${partId}.title`)}</Headline>
       <Text variant="bodyLarge">{t(`${partId}.message`)}</Text>
       {error && <ErrorNotice error={error} />}
-      {Object.entries(CHOICES).map(([choice, look]) => (
-        <ActionButton
-          busy={chosen === choice}
-          disabled={Boolean(chosen)}
-          key={choice}
-          label={t(`${partId}.${choice}`)}
-          look={look}
-          onPress={() => choose(choice)}
-        />
-      ))}
+      <ActionButton
+        busy={chosen === 'keep'}
+        disabled={Boolean(chosen)}
+        label={t(`${partId}.keep`)}
+        onPress={() => choose('keep')}
+      />
+      <ActionButton
+        disabled={Boolean(chosen)}
+        label={t(`${partId}.erase`)}
+        look="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmPopup
+        confirmLabel={t('common.delete')}
+        message={t('common.cannotUndo')}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => choose('erase')}
+        title={t(`${partId}.erase`)}
+        visible={isConfirming}
+      />
     </SurfaceCard>
   );
 }
