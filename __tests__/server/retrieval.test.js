@@ -103,6 +103,7 @@ test('knows a phrase of a verse, in common words', withIndex, () => {
   for (const [locale, question, reference] of [
     ['en', 'Who is the man of sorrows?', 'Isaiah 53:3'],
     ['en', 'where does FATHER OF LIGHTS come from', 'James 1:17'],
+    ['es', '¿Qué significa "todo lo puedo en Cristo"?', 'Philippians 4:13'],
     ['es', '¿Quién es el varon de dolores?', 'Isaiah 53:3'],
     ['pt', 'o que quer dizer pai das luzes', 'James 1:17'],
     ['tl', 'Sino ang Ama ng mga ilaw?', 'James 1:17'],
@@ -142,6 +143,17 @@ test(
   },
 );
 
+test('an "I" in a quotation is not the asker', withIndex, () => {
+  for (const [question, reference] of [
+    ['I can do all things through Christ', 'Philippians 4:13'],
+    ['what does by the skin of my teeth mean', 'Job 19:20'],
+  ]) {
+    const {isCited, passages} = retrieve(question, 'en', {isPersonal: true});
+    assert.ok(isCited && passages[0].isDirect, question);
+    assert.ok(rangesOverlap(passages[0].range, fromWire(reference)), question);
+  }
+});
+
 test('gives Korean its spaces back, and leaves the rest', withIndex, () => {
   const {respace} = (retriever ??= openRetriever({contentDir}));
   const clean = '모세의 형은 누구인가요?';
@@ -149,6 +161,10 @@ test('gives Korean its spaces back, and leaves the rest', withIndex, () => {
   for (const typed of [clean, unspaced, unspaced.normalize('NFD')]) {
     assert.equal(respace(typed), clean);
   }
+  assert.equal(
+    respace('고린도전서는어떤책인가요'),
+    '고린도전서는 어떤 책인가요',
+  );
   const letters = fc.constantFrom(...'하나님은사랑이시다 a1?爱');
   const unspace = (text) => text.replaceAll(' ', '');
   fc.assert(

@@ -130,7 +130,7 @@ export function createUnderstanding() {
     const {named, isOutsideCanon, ...cited} = readCitations(question, locales);
     const rest = retriever.respace(cited.rest);
     const matched = match(rest, locale);
-    const {hints, isPersonal} = matched;
+    const {hints} = matched;
     // "What does Romans 8:28 mean?" leaves nothing to search for.
     const found =
       matched.isWhole ||
@@ -147,7 +147,7 @@ export function createUnderstanding() {
       care,
       named,
       isOutsideCanon,
-      isPersonal,
+      isPersonal: matched.isPersonal && !found.isCited,
       guide: localize(guide, locale, 'text'),
       tradition: note,
       asksTitle: Boolean(note) && repeats(note.title, question),

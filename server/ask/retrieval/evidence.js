@@ -15,8 +15,10 @@ const COVER_EXPONENTS = {
 const FULL_MATCH = 0.65;
 const CLOSENESS_EXPONENT = 4;
 const DIRECT_CLOSENESS = 0.5;
-/** A phrase of at most three verses. */
+/** A short phrase that at most three verses have. */
 const DIRECT_QUOTATION = 0.55;
+/** A phrase that is long, or asked about, counts this many times. */
+const MEANT_QUOTATION = 3;
 const ASKS_THE_SAME = 1.08;
 const LENGTH_EXPONENT = 0.2;
 const DOCUMENTS_FOLLOWED = 80;
@@ -85,12 +87,11 @@ const hintedLinks = (hints) =>
     .filter(Boolean);
 
 /** A phrase that many verses have says little for any one of them. */
-const quotedLinks = ({places}) =>
-  places.map((place) => ({
-    first: place,
-    last: place,
-    weight: places.length ** -0.5,
-  }));
+function quotedLinks({places, length, isCited}) {
+  const isMeant = length > 1 || (isCited && places.length === 1);
+  const weight = (isMeant ? MEANT_QUOTATION : 1) / Math.sqrt(places.length);
+  return places.map((place) => ({first: place, last: place, weight}));
+}
 
 /** Each kind of evidence by name, as a score for every verse. */
 export function gatherEvidence(

@@ -9,7 +9,7 @@ import {isKinHint} from './kin.js';
 import {matchConcepts} from './matching.js';
 import {choosePassages} from './passages.js';
 import {buildQuery, titledRanges} from './query.js';
-import {findQuoted} from './quoting.js';
+import {openQuoting} from './quoting.js';
 import {rankVerses} from './ranking.js';
 import {confidenceIn, LEAST_CONFIDENCE} from './relevance.js';
 import {recycleScores} from './scores.js';
@@ -24,7 +24,8 @@ const NOTHING = {passages: [], titled: [], relevant: false, confidence: 0};
  * `retrieve` gives `{passages: [{range, score, isDirect}], titled, relevant,
  * confidence}`, best first and in KJV numbering. `isDirect` marks a passage
  * that is known by the question's very words or quoted in it, and `titled`
- * holds those that it calls by name, as "the Beatitudes".
+ * holds those that it calls by name, as "the Beatitudes". `isCited` says
+ * that it asks about a verse's wording.
  *
  * `hints` are `[{topics, ranges, weight}]`: English headings and passages of a
  * subject that the question is known to be about. `isPersonal` says that the
@@ -37,6 +38,7 @@ export function openRetriever({contentDir}) {
   const index = openIndexFile(contentDir);
   const cutByGlossary = openGlossary();
   const weighWording = openExamples();
+  const findQuoted = openQuoting(index);
 
   function retrieve(
     question,
@@ -62,36 +64,33 @@ export function openRetriever({contentDir}) {
     recycleScores();
     const tallies = matchConcepts(index, concepts);
     const asks = askedFor(question, language);
-    const quoted = findQuoted(
-      index,
-      question,
-      language,
-      tallies.verses.matched,
-    );
+    const quoted = findQuoted(question, language, tallies.verses.matched);
     const evidence = gatherEvidence(index, tallies, {
       hints,
       concepts,
       asks,
       quoted,
     });
-    const scores = rankVerses(evidence, concepts, isPersonal);
+    const isOwnTrouble = isPersonal && !quoted.isCited;
+    const scores = rankVerses(evidence, concepts, isOwnTrouble);
     const passages = choosePassages(scores, index.facts.bonds).map(
       ({range, score, place}) => ({
         range,
         score,
-        isDirect: isDirect(evidence, place, isPersonal),
+        isDirect: isDirect(evidence, place, isOwnTrouble),
       }),
     );
     const confidence = confidenceIn({
       ...readSignals(index, {question, asked, hints: named, evidence}),
       wording: weighWording(question, language),
-      quotesVerse: quoted.strength,
+      quotesVerse: Math.min(1, quoted.length),
       isPersonal,
       isStory,
       mayBeErrand,
     });
     return {
       passages,
+      isCited: quoted.isCited,
       titled: titledRanges(concepts),
       relevant: confidence >= LEAST_CONFIDENCE,
       confidence,

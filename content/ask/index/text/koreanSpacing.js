@@ -2,6 +2,10 @@
  * Korean is often typed without its spaces. A logistic regression on the
  * syllables around each gap puts them back.
  */
+import {namesIn} from '../../../../logic/bible/bookNames.js';
+
+const BOOK_NAMES = namesIn('ko').books.map(([name]) => name);
+
 const HANGUL_TEXT = /[가-힣]+(?: [가-힣]+)*/g;
 
 /** Few words are this long. */
@@ -51,15 +55,22 @@ export function learnSpacing(texts) {
   return [...weights].filter(([, weight]) => Math.abs(weight) >= LEAST_WEIGHT);
 }
 
+/** A book's name is one word, though Scripture has its parts as words too. */
+function gapsInBookNames(run) {
+  return BOOK_NAMES.flatMap((name) => {
+    const start = run.indexOf(name);
+    return start < 0 ? [] : [...name].map((_, at) => start + at).slice(1);
+  });
+}
+
+function spaceRun(run, weightOf) {
+  const closed = gapsInBookNames(run);
+  const isSpace = (gap) =>
+    gap > 0 && !closed.includes(gap) && oddsOf(cluesAt(run, gap), weightOf) > 0;
+  return [...run]
+    .map((syllable, gap) => (isSpace(gap) ? ` ${syllable}` : syllable))
+    .join('');
+}
+
 export const restoreSpacing = (text, weightOf) =>
-  text
-    .normalize('NFC')
-    .replace(UNSPACED_RUN, (run) =>
-      [...run]
-        .map((syllable, gap) =>
-          gap > 0 && oddsOf(cluesAt(run, gap), weightOf) > 0
-            ? ` ${syllable}`
-            : syllable,
-        )
-        .join(''),
-    );
+  text.normalize('NFC').replace(UNSPACED_RUN, (run) => spaceRun(run, weightOf));
