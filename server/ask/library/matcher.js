@@ -89,9 +89,14 @@ export function createMatcher(library) {
       return {guide: introduction, isWhole: true, hints: []};
     }
 
-    const [loss] = isStory ? [] : findAll('findLoss', question);
+    const losses = isStory ? [] : findAll('findLoss', question);
+    const loss = losses.find(({guide}) => guide)?.guide;
+    const isRuledOut = (found) =>
+      !loss && losses.some(({rulesOut}) => rulesOut(found));
     const cued = isStory ? [] : findAll('findCued', question, wording);
-    const terms = findAll('findTerms', words);
+    const terms = findAll('findTerms', words).filter(
+      (term) => !isRuledOut(term),
+    );
     const meant = terms.filter(({isAside}) => !isAside);
     const canBeSubject = (entry) => isAbout(entry, words, wording);
     const named = rankGuides(meant, cued, wording);
@@ -142,6 +147,7 @@ export function createMatcher(library) {
       isPersonal && isOpen && !tradition ? nearestGuide(question) : null;
     const isAlike =
       alike?.score >= LIKE_A_GUIDE &&
+      !isRuledOut(alike) &&
       !terms.some((term) => term.isAside && term.guide === alike.guide);
     const confides = isOpen && !tradition && wording.confides(question);
     const isOnKin =
