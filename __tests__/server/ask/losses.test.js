@@ -7,7 +7,7 @@ import {createMatcher} from '../../../server/ask/library/matcher.js';
 
 const match = createMatcher(loadLibrary());
 
-/** The questions, by locale, that get a guide on a loss if `wanted` is false. */
+/** The questions, by locale, for which a guide on a loss is not as `wanted`. */
 const misread = (wanted, byLocale) =>
   Object.entries(byLocale).flatMap(([locale, questions]) =>
     questions.filter((question) => {
@@ -27,6 +27,8 @@ test('an ambiguous wording that goes on to something else is no death', () => {
       'My daughter passed this semester, how do I thank God?',
       'My son is dead set on leaving the church',
       'I lost my child support',
+      'My daughter passed, praise God!',
+      'My daughter passed today and I am so proud',
       "I lost my wife's trust",
       'I lost my kids in the custody battle',
       'I lost my wife and kids in the divorce',
@@ -41,11 +43,13 @@ test('an ambiguous wording that goes on to something else is no death', () => {
     ],
     pt: [
       'Meu filho não resistiu e voltou para as drogas',
+      'Meu filho não resistiu, voltou a beber',
       'Perdi meu marido para outra mulher',
     ],
     tl: [
       'Patay na patay ang anak ko sa boyfriend niya',
       'Nawala ang anak ko sa mall',
+      'Namatay ang wifi ng anak ko',
       'Bakit kinuha ng ex ko ang anak ko?',
     ],
     ko: [

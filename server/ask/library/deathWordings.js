@@ -31,6 +31,7 @@ export function compileDeathWordings(death, locale) {
   const sequel = RegExp(`^${words(death.sequel)}`);
   const lead = RegExp(expand(death.lead ?? ''));
   const mourning = RegExp(words(death.mourning));
+  const weak = RegExp(expand(death.weak));
   const unreal = RegExp(expand(death.unreal));
 
   function goesOnAsDeath(following) {
@@ -47,13 +48,17 @@ export function compileDeathWordings(death, locale) {
     /** Feared, dreamt or supposed. Commas part the clauses of `preceding`. */
     isUnreal: (preceding, from) => unreal.test(`${preceding}#${from}`),
     /** Of a wording that was found. `rest` follows it, less who died. */
-    meansDeath({groups, index, input: clause}, rest, question) {
-      const marked = `${clause.slice(0, index)}#${clause.slice(index)}`;
+    meansDeath({0: text, groups, index, input}, {rest, next = '', clauses}) {
+      if (groups.died) {
+        return true;
+      }
+      const mourns = clauses.some((clause) => mourning.test(clause));
+      // "My daughter passed, praise God": the next clause has to fit as well.
+      const following = rest || (weak.test(text) && !mourns ? next : '');
       return (
-        Boolean(groups.died) ||
-        (lead.test(marked) &&
-          goesOnAsDeath(rest) &&
-          (!groups.left || mourning.test(question)))
+        lead.test(`${input.slice(0, index)}#${input.slice(index)}`) &&
+        goesOnAsDeath(following) &&
+        (mourns || !groups.left)
       );
     },
   };

@@ -79,8 +79,9 @@ export function compileLosses(guides, {death}, locale) {
         const rest = subject?.rest ?? clause.slice(verb.index + verb[0].length);
         const preceding = [...earlier, clause.slice(0, verb.index)].join(',');
         const isDeath =
+          subject?.kind !== 'thing' &&
           !isUnreal(preceding, clause.slice(verb.index)) &&
-          meansDeath(verb, rest, clauses.join(' '));
+          meansDeath(verb, {rest, next: clauses[at + 1], clauses});
         return {text: verb[0], subject, isDeath};
       }),
     );
@@ -91,10 +92,7 @@ export function compileLosses(guides, {death}, locale) {
       clauses.some((one) => own.test(one)) ||
       mentionsIn(clauses[0] ?? '')[0]?.index === 0;
     const wordings = isOwn ? readWordings(clauses) : [];
-    const {subject} =
-      wordings.find(
-        ({subject, isDeath}) => isDeath && subject && subject.kind !== 'thing',
-      ) ?? {};
+    const {subject} = wordings.find((one) => one.isDeath && one.subject) ?? {};
     const id = subject && (GUIDES[subject.kind] ?? GUIDES.other);
     const doubted = wordings.some(({isDeath}) => isDeath) ? [] : wordings;
     const text = clauses.join(',');
