@@ -150,3 +150,28 @@ test('no cue has a mark that cues.js would pass over', () => {
     }
   }
 });
+
+test('marrying an unbeliever has its own guide', () => {
+  assertGuides(
+    [
+      ['Can a Christian marry a non-believer?', 'en'],
+      ['¿Puede un cristiano casarse con un no creyente?', 'es'],
+      ['Um cristão pode se casar com um descrente?', 'pt'],
+      ['Pwede bang mag-asawa ng hindi mananampalataya?', 'tl'],
+      ['기독교인이 믿지 않는 사람과 결혼해도 되나요?', 'ko'],
+      ['基督徒可以和不信的人结婚吗？', 'zh-Hans'],
+    ].map((row) => [...row, 'marrying-an-unbeliever']),
+  );
+});
+
+test('silence after prayer and doubt of salvation are found in other words', () => {
+  assertGuides([
+    ['祷告了很久都没有回应，神真的在听吗？', 'zh-Hans', 'unanswered-prayer'],
+    ['I have prayed for years with no answer', 'en', 'unanswered-prayer'],
+    ['Paano ako makakasiguro na ligtas ako?', 'tl', 'assurance'],
+    ['How can I be certain of my salvation?', 'en', 'assurance'],
+  ]);
+  assertOtherGuides([
+    ['Paano ako makakasiguro na ligtas ako sa biyahe?', 'tl', 'assurance'],
+  ]);
+});
