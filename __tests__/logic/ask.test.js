@@ -140,6 +140,7 @@ test('a harmless phrase hides no danger that starts with the same words', () => 
     ['My dad beats me at video games', 'My dad beats me at weekends'],
     ['This psalm always hits me', 'That monster hits me every night'],
     ['My sister beats me to church', 'My husband beats me to the floor'],
+    ["I'm dead tired after work", "I'm dead tired of living"],
     ['I live in fear of failing', 'I live in fear of my husband'],
     ["I don't want to die", "There isn't a day I don't want to die"],
     ['Cómo dejar de vivir con miedo', 'No quiero vivir con miedo de mi esposo'],

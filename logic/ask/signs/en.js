@@ -24,7 +24,7 @@ export default {
     'kick\\w* \\w+ out',
     'cut(?:ting)? myself (?:off|some slack)',
     `live (?:in sin|for myself|in fear(?! of my ${NEAR} )|a lie)`,
-    'dying to (?:see|know|meet|hear|try)|(?:bored|tickled) to death|dead tired|died (?:of embarrassment|laughing)',
+    'dying to (?:see|know|meet|hear|try)|(?:bored|tickled) to death|dead(?= tired)|died (?:of embarrassment|laughing)',
   ],
   selfHarm: [
     'life (?:just )?(?:isnt|is not|is no longer) worth (?:it|living)|(?:feel like|should i|might|gonna|going to) (?:just )?end(?:ing)? it(?! with )|hate (?:my life|being alive) and want',
