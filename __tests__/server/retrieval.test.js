@@ -5,6 +5,7 @@ import {INDEX_FILE} from '../../content/ask/index/indexFile.js';
 import {readKeyPassages} from '../../content/ask/index/readers/keyPassages.js';
 import {entryDocuments} from '../../content/ask/index/readers/naves.js';
 import {VERSE_IDS} from '../../content/ask/index/verseOrder.js';
+import {TRANSLATION_IDS} from '../../logic/bible/translations.js';
 import {rangesOverlap} from '../../logic/bible/verseIds.js';
 import {LOCALES} from '../../logic/localization/locales.js';
 import {fromWire} from '../../logic/references/wire.js';
@@ -12,6 +13,10 @@ import {openRetriever} from '../../server/ask/retrieval/retriever.js';
 import {contentDir, needsContent} from '../support/builtContent.js';
 
 const withIndex = needsContent(INDEX_FILE);
+const withAllSources = needsContent(
+  INDEX_FILE,
+  ...TRANSLATION_IDS.map((id) => `bibles/${id}.db`),
+);
 
 let retriever;
 const retrieve = (...question) =>
@@ -99,7 +104,7 @@ test(
   },
 );
 
-test('knows a phrase of a verse, in common words', withIndex, () => {
+test('knows a phrase of a verse, in common words', withAllSources, () => {
   for (const [locale, question, reference] of [
     ['en', 'Who is the man of sorrows?', 'Isaiah 53:3'],
     ['en', 'where does FATHER OF LIGHTS come from', 'James 1:17'],
@@ -143,7 +148,7 @@ test(
   },
 );
 
-test('an "I" in a quotation is not the asker', withIndex, () => {
+test('an "I" in a quotation is not the asker', withAllSources, () => {
   for (const [question, reference] of [
     ['I can do all things through Christ', 'Philippians 4:13'],
     ['what does by the skin of my teeth mean', 'Job 19:20'],
