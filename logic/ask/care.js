@@ -1,3 +1,4 @@
+import {isSpaced} from '../localization/locales.js';
 import {SIGNS} from './dangerSigns.js';
 import {foldForCare} from './fold.js';
 import {readIdeas} from './hints.js';
@@ -20,11 +21,10 @@ let patterns;
 /** Latin signs are whole words; Korean and Chinese ones ignore spacing. */
 function compile(field) {
   return Object.entries(SIGNS).flatMap(([language, signs]) => {
-    const isSpaced = language !== 'ko' && language !== 'zh';
     const toPattern = (source) =>
-      new RegExp(isSpaced ? ` (?:${source})(?= )` : source, 'g');
+      new RegExp(isSpaced(language) ? ` (?:${source})(?= )` : source, 'g');
     return signs[field].map((sign) => ({
-      isSpaced,
+      language,
       parts: [sign].flat().map(toPattern),
     }));
   });
@@ -32,8 +32,10 @@ function compile(field) {
 
 function holds(field, words) {
   const joined = words.replace(/ /g, '');
-  return patterns[field].some(({isSpaced, parts}) =>
-    parts.every((part) => (isSpaced ? words : joined).search(part) >= 0),
+  return patterns[field].some(({language, parts}) =>
+    parts.every(
+      (part) => (isSpaced(language) ? words : joined).search(part) >= 0,
+    ),
   );
 }
 

@@ -10,6 +10,9 @@ export const LOCALE_NAMES = {
   'zh-Hant': '繁體中文',
 };
 
+/** Whether a locale's words can be told by the spaces around them. */
+export const isSpaced = (locale) => locale !== 'ko' && !locale.startsWith('zh');
+
 const TRADITIONAL_REGIONS = ['tw', 'hk', 'mo'];
 
 /** The locale for a tag such as `pt-BR`, `fil` or `zh_TW`, or null. */

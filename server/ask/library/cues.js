@@ -1,4 +1,5 @@
-import {foldClauses, foldWords, isSpaced} from './foldWords.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
+import {foldClauses, foldWords} from './foldWords.js';
 
 /** Shorter Korean choices would be found across words: 게이 in 어떻게 이기나요. */
 const MIN_JOINED_LENGTH = 3;

@@ -1,4 +1,4 @@
-import {isSpaced} from './foldWords.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
 
 const NEVER = '(?!)';
 

@@ -19,6 +19,3 @@ export const foldClauses = (text) =>
     .split(/[.,;:!?¿¡，。；：！？\n]/)
     .map(foldWords)
     .filter(Boolean);
-
-/** Whether a locale's words can be told by the spaces around them. */
-export const isSpaced = (locale) => locale !== 'ko' && !locale.startsWith('zh');

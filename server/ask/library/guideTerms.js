@@ -1,4 +1,5 @@
-import {foldWords, isSpaced} from './foldWords.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
+import {foldWords} from './foldWords.js';
 
 /** What a word may add or change and stay the same word. */
 const INFLECT = {

@@ -1,6 +1,6 @@
 import {namesIn} from '../../../logic/bible/bookNames.js';
 import {splitVerseId} from '../../../logic/bible/verseIds.js';
-import {isSpaced} from './foldWords.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
 import {compileGuides} from './guideTerms.js';
 
 /** Shorter names of a book are abbreviations, and often everyday words. */

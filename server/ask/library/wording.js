@@ -1,4 +1,5 @@
-import {foldWords, isSpaced} from './foldWords.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
+import {foldWords} from './foldWords.js';
 
 const CHARACTERS_PER_WORD = 2;
 const ASKS =

@@ -12,6 +12,7 @@ import {
   termsOf,
   termsOfWord,
 } from '../../../content/ask/index/text/terms.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
 
 const GLOSSARIES = ['passages', 'life', 'faith', 'plain', 'elsewhere'];
 
@@ -131,9 +132,7 @@ export function openGlossary() {
   const entries = GLOSSARIES.flatMap(readEntries);
   const finders = Object.fromEntries(
     LANGUAGES.map((language) => {
-      const finder = ['ko', 'zh'].includes(language)
-        ? unspacedFinder
-        : spacedFinder;
+      const finder = isSpaced(language) ? spacedFinder : unspacedFinder;
       return [language, finder(phrasesOf(entries, language), language)];
     }),
   );

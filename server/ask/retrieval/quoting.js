@@ -1,14 +1,11 @@
 /** Finds the verses whose own words a question has in a row. */
-import {
-  goesByLetter,
-  phrasingOf,
-  unitsOf,
-} from '../../../content/ask/index/text/phrasing.js';
+import {phrasingOf, unitsOf} from '../../../content/ask/index/text/phrasing.js';
 import {
   contentWords,
   foldText,
   splitWords,
 } from '../../../content/ask/index/text/terms.js';
+import {isSpaced} from '../../../logic/localization/locales.js';
 import {highest} from './scores.js';
 
 const VERSES_READ = 40;
@@ -82,7 +79,7 @@ function bestRun(phrasing, units, isSubject, language) {
 
 /** The runs that are a phrase, and hold nearly all of the subject. */
 function phrasesIn(verses, units, isSubject, language) {
-  const perWord = goesByLetter(language) ? LETTERS_IN_WORD : 1;
+  const perWord = isSpaced(language) ? 1 : LETTERS_IN_WORD;
   const needed = LEAST_SHARE * isSubject.filter(Boolean).length;
   return verses
     .map(({place, phrasing}) => {
