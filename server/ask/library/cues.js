@@ -1,5 +1,5 @@
 import {isSpaced} from '../../../logic/localization/locales.js';
-import {foldClauses, foldWords} from './foldWords.js';
+import {foldWords} from './foldWords.js';
 
 /** Shorter Korean choices would be found across words: 게이 in 어떻게 이기나요. */
 const MIN_JOINED_LENGTH = 3;
@@ -85,9 +85,9 @@ function wordsBeside(choices, text, locale) {
 }
 
 /**
- * Gives a function from a question to the cues in this `field` that it holds,
- * as `{entry, score, rest}`, the one that accounts for most of it first. `rest`
- * is the folded words outside the cue.
+ * Gives a function from a folded question to the cues in this `field` that it
+ * holds, as `{entry, score, rest}`, the one that accounts for most of it first.
+ * `rest` is the folded words outside the cue.
  *
  * A cue is parts joined by ` + `, which must all occur. A part is choices
  * joined by `|`, and after ` > ` come choices that must follow closely. The
@@ -112,12 +112,11 @@ export function compileCues(entries, field, wording, locale) {
       };
     }),
   );
-  return (question) => {
-    const words = foldWords(question);
+  return ({words, clauses}) => {
     const text = {
       spaced: ` ${words} `,
       joined: words.replaceAll(' ', ''),
-      clauses: foldClauses(question),
+      clauses,
     };
     return cues
       .flatMap(({entry, choices, cue}) => {

@@ -14,8 +14,13 @@ export const foldWords = (text) =>
     .trim();
 
 /** The folded words of each stretch between punctuation marks. */
-export const foldClauses = (text) =>
+const foldClauses = (text) =>
   text
     .split(/[.,;:!?¿¡，。；：！？\n]/)
     .map(foldWords)
     .filter(Boolean);
+
+export const foldQuestion = (question) => ({
+  words: foldWords(question),
+  clauses: foldClauses(question),
+});

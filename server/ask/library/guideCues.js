@@ -1,5 +1,5 @@
 import {compileCues} from './cues.js';
-import {foldWords} from './foldWords.js';
+import {foldQuestion} from './foldWords.js';
 
 /** How many other words an impersonal question may have beside a cue. */
 const ROOM = 4;
@@ -15,16 +15,16 @@ const sentencesOf = (text) => text.split(/[.!?。！？]/).filter(Boolean);
 export function compileGuideCues(guides, lists, locale) {
   const find = compileCues(guides, 'cues', lists, locale);
 
-  return (question, wording) => {
-    const isPersonal = wording.isPersonal(foldWords(question));
+  return ({question, folded, isPersonal}, wording) => {
     const isBare = ({rest}) => wording.countBesideCue(rest) === 0;
     // "I am new to this. What is the Bible about?"
     const isBareInSentence = ({entry}) =>
       sentencesOf(question)
+        .map(foldQuestion)
         .flatMap(find)
         .some((cue) => cue.entry === entry && isBare(cue));
 
-    return find(question).filter((cue) => {
+    return find(folded).filter((cue) => {
       if (cue.entry.isGeneral) {
         return isBare(cue) || isBareInSentence(cue);
       }

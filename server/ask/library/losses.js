@@ -1,5 +1,4 @@
 import {asWords, compileDeathWordings} from './deathWordings.js';
-import {foldClauses} from './foldWords.js';
 
 const GUIDES = {pet: 'losing-a-pet', child: 'losing-a-child', other: 'grief'};
 
@@ -8,8 +7,8 @@ const overlap = (a, b) => a.includes(b) || b.includes(a);
 export const isOnLoss = ({id}) => Object.values(GUIDES).includes(id);
 
 /**
- * Gives a function from a question to `{guide, rulesOut}`: the guide for the
- * death that it tells of, if any, and a test for a guide that only its words
+ * Gives a function from a folded question to `{guide, rulesOut}`: the guide for
+ * the death that it tells of, if any, and a test for a guide that only its words
  * would suggest ("I lost my wife's trust"). The guide depends on who died, who
  * is mostly the last one named before the verb. The patterns are `death` in
  * wording.json.
@@ -86,8 +85,7 @@ export function compileLosses(guides, {death}, locale) {
       }),
     );
 
-  return (question) => {
-    const clauses = foldClauses(question);
+  return ({clauses}) => {
     const isOwn =
       clauses.some((one) => own.test(one)) ||
       mentionsIn(clauses[0] ?? '')[0]?.index === 0;

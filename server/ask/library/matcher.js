@@ -1,5 +1,5 @@
 import {compileCues} from './cues.js';
-import {foldWords} from './foldWords.js';
+import {foldQuestion} from './foldWords.js';
 import {compileGuideCues} from './guideCues.js';
 import {compileGuideLikeness} from './guideLikeness.js';
 import {compileIntroductions} from './introductions.js';
@@ -76,12 +76,13 @@ export function createMatcher(library) {
   return function match(question, locale) {
     const readers = (READ_AS[locale] ?? [locale]).map(inLocale);
     const {wording, readRequest, nearestGuide} = readers[0];
-    const words = foldWords(question);
+    const folded = foldQuestion(question);
+    const {words} = folded;
     const isPersonal = wording.isPersonal(words);
     const isStory = wording.namesBiblePeople(words);
     const findAll = (by, ...input) =>
       readers.flatMap((reader) => reader[by](...input) || []);
-    const findTradition = (by) => findAll(by, question)[0]?.entry;
+    const findTradition = (by) => findAll(by, folded)[0]?.entry;
     const [introduction] = wording.isWorldly(words)
       ? []
       : findAll('findIntroduction', words);
@@ -89,11 +90,13 @@ export function createMatcher(library) {
       return {guide: introduction, isWhole: true, hints: []};
     }
 
-    const losses = isStory ? [] : findAll('findLoss', question);
+    const losses = isStory ? [] : findAll('findLoss', folded);
     const loss = losses.find(({guide}) => guide)?.guide;
     const isRuledOut = (found) =>
       !loss && losses.some(({rulesOut}) => rulesOut(found));
-    const cued = isStory ? [] : findAll('findCued', question, wording);
+    const cued = isStory
+      ? []
+      : findAll('findCued', {question, folded, isPersonal}, wording);
     const terms = findAll('findTerms', words).filter(
       (term) => !isRuledOut(term),
     );

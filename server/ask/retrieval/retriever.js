@@ -81,7 +81,7 @@ export function openRetriever({contentDir}) {
       }),
     );
     const confidence = confidenceIn({
-      ...readSignals(index, {question, asked, hints: named, evidence}),
+      ...readSignals({question, asked, hints: named, evidence}),
       wording: weighWording(question, language),
       quotesVerse: Math.min(1, quoted.length),
       isPersonal,

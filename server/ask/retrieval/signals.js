@@ -32,11 +32,11 @@ const isKnown = ({glossary, uses, isName}) =>
   glossary ? glossary !== 'elsewhere' : isName || uses >= LEAST_USES;
 
 /** "Forgive" and "oven" are both in the Bible, but people ask about only one. */
-function familiarity(index, {english}) {
+function familiarity({english, postings}) {
   const likeliest = english.find(({fit}) => fit === 1);
-  const postings = likeliest ? index.postings('en', likeliest.term) : [];
   return Math.log1p(
     postings
+      .filter(({isOwn, term}) => !isOwn && term === likeliest?.term)
       .filter(({collection}) => OWN_WRITING.includes(collection))
       .reduce((count, {documents}) => count + documents.length, 0),
   );
@@ -47,7 +47,7 @@ const hasSurname = (asked) =>
   asked.some(({isUnheardOf}, at) => asked[at - 1]?.isName && isUnheardOf);
 
 /** Each sign by name, as a number. `asked` has a concept for each word. */
-export function readSignals(index, {question, asked, hints, evidence}) {
+export function readSignals({question, asked, hints, evidence}) {
   const has = (name) => asked.some(({glossary}) => glossary === name);
   const known = mean(asked.map(isKnown));
   const names = asked.filter(({isName}) => isName).length;
@@ -55,7 +55,7 @@ export function readSignals(index, {question, asked, hints, evidence}) {
   const reach = known * Math.log1p(Math.min(asked.length, 4));
   const letters = question.toLowerCase().replace(/\P{L}/gu, '');
   return {
-    familiarity: mean(asked.map((word) => familiarity(index, word))),
+    familiarity: mean(asked.map(familiarity)),
     hasUnknownWord: known < 1,
     namesFaith: has('faith') || has('passages'),
     repeatsItself: letters.length >= 4 && /^(.+)\1+$/u.test(letters),
