@@ -179,6 +179,7 @@ export function createReplica({storage, copies, send, now, newId, onChange}) {
 
   async function handOver(userId, sendAsUser) {
     const started = shelf;
+    // Fails by name where no storage is open.
     await whileOpen(started, () => {});
     await pushCopies(started, null, async (batch, cursor) => {
       const reply = await sendAsUser(toRequest(batch, cursor, userId));
